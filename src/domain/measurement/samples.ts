@@ -1,0 +1,67 @@
+import { addVectors, computeAngleBetweenDeg, normalizeVector } from '@/domain/math/vectors';
+import type { Vector3 } from '@/types/geometry';
+import type { SensorSample } from '@/types/sensor';
+
+export const AVERAGE_WINDOW_MS = 200;
+/** Without a valid sample for this long there is no reading. */
+export const SAMPLE_TIMEOUT_MS = 1000;
+const STABILITY_TOLERANCE_DEG = 0.15;
+
+export function isFiniteSample({ x, y, z, t }: SensorSample): boolean {
+  return Number.isFinite(x + y + z + t);
+}
+
+/**
+ * Returns the last two averaging windows of `samples`, ending with `sample`.
+ * A sample that is not finite is dropped; a decreasing `t` clears the buffer.
+ */
+export function appendSample(samples: SensorSample[], sample: SensorSample): SensorSample[] {
+  if (!isFiniteSample(sample)) {
+    return samples;
+  }
+  const newestSample = samples.at(-1);
+  if (newestSample && sample.t < newestSample.t) {
+    return [sample];
+  }
+  return [...samples.filter(({ t }) => t > sample.t - 2 * AVERAGE_WINDOW_MS), sample];
+}
+
+/** The finite samples that follow the last decrease of `t`. */
+function selectValidSamples(samples: SensorSample[]): SensorSample[] {
+  let validSamples: SensorSample[] = [];
+  let previousTimeMs = -Infinity;
+  for (const sample of samples.filter(isFiniteSample)) {
+    if (sample.t < previousTimeMs) {
+      validSamples = [];
+    }
+    validSamples.push(sample);
+    previousTimeMs = sample.t;
+  }
+  return validSamples;
+}
+
+/** Averages the window that ends `ageMs` before the newest sample. */
+function computeWindowMean(samples: SensorSample[], ageMs: number): Vector3 | null {
+  const validSamples = selectValidSamples(samples);
+  const newestSample = validSamples.at(-1);
+  if (!newestSample) {
+    return null;
+  }
+  const endMs = newestSample.t - ageMs;
+  const windowSamples = validSamples.filter(({ t }) => t > endMs - AVERAGE_WINDOW_MS && t <= endMs);
+  return normalizeVector(windowSamples.reduce(addVectors, { x: 0, y: 0, z: 0 }));
+}
+
+/** The unit mean of the 200 ms up to the newest sample. `samples` are oldest first. */
+export function computeMeanUpVector(samples: SensorSample[]): Vector3 | null {
+  return computeWindowMean(samples, 0);
+}
+
+export function isReadingStable(samples: SensorSample[]): boolean {
+  const currentMean = computeWindowMean(samples, 0);
+  const previousMean = computeWindowMean(samples, AVERAGE_WINDOW_MS);
+  if (!currentMean || !previousMean) {
+    return false;
+  }
+  return computeAngleBetweenDeg(currentMean, previousMean) <= STABILITY_TOLERANCE_DEG;
+}

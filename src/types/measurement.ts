@@ -1,0 +1,79 @@
+import type { Judgment, Offset, OffsetMethod, Placement } from './reading';
+import type { SiteChoice } from './site';
+
+/** How a reading was taken. `offsetMethod` is null when no offset applied. */
+export type ReadingMethod = {
+  placement: Placement | 'camera';
+  offset: Offset;
+  offsetMethod: OffsetMethod | null;
+};
+
+/** `thresholdDeg` and `method` are null only on an imported record. */
+type JudgedResult = {
+  judgment: Judgment;
+  thresholdDeg: number | null;
+  method: ReadingMethod | null;
+};
+
+export type AngleResult = JudgedResult & {
+  kind: 'angle';
+  valueDeg: number;
+  targetDeg: number | null;
+};
+
+export type LevelResult = JudgedResult & { kind: 'level'; xDeg: number; yDeg: number };
+
+/** One side of a calculation: the text that the user saw, and the values behind it. */
+export type CalcValues = { text: string; values: Record<string, string | number> };
+
+export type CalcType = 'convert' | 'slope' | 'material';
+
+/** `calcType` and `calcInput` are null only on an imported record. */
+export type CalcResult = {
+  kind: 'calc';
+  judgment: Judgment;
+  calcType: CalcType | null;
+  calcInput: CalcValues | null;
+  calcOutput: CalcValues;
+};
+
+export type MeasurementResult = AngleResult | LevelResult | CalcResult;
+
+export type MeasurementKind = MeasurementResult['kind'];
+
+export type MeasurementNotes = { tagLabels: string[]; memo: string };
+
+export type Measurement = MeasurementResult &
+  MeasurementNotes & {
+    id: string;
+    siteId: string;
+    siteName: string;
+    /** Unique within the site. Reissued only after `undoMeasurement`. */
+    sequenceNumber: number;
+    isImported: boolean;
+    audioPath: string | null;
+    photoId: string | null;
+    createdAt: string;
+  };
+
+export type NewMeasurement = MeasurementNotes & {
+  site: SiteChoice;
+  result: MeasurementResult;
+  audioPath?: string;
+};
+
+export type MeasurementFilter = { siteId?: string; photoId?: string };
+
+export type PageRequest = { offset: number; limit: number };
+
+export interface MeasurementStore {
+  /** Newest first. */
+  listMeasurements(filter: MeasurementFilter, page: PageRequest): Promise<Measurement[]>;
+  getMeasurement(id: string): Promise<Measurement | null>;
+  /** The newest contact reading created at or after `startTime`. */
+  getLatestReading(startTime: string): Promise<Measurement | null>;
+  /** Resolves after the measurement, its tags and any new site are committed. */
+  createMeasurement(measurement: NewMeasurement): Promise<Measurement>;
+  /** Deletes the measurement, and releases its number if no later one was issued. */
+  undoMeasurement(id: string): Promise<void>;
+}

@@ -1,0 +1,46 @@
+import type { PixelSize, Vector3 } from './geometry';
+import type { GuideState, Layer } from './layer';
+import type { AngleResult } from './measurement';
+import type { SiteChoice } from './site';
+
+export type PhotoPhase = 'before' | 'after' | 'other';
+
+/** The camera's state at the shutter. Vectors are calibrated and in the upright photo's axes. */
+export type CapturePose = {
+  upVectorAtTap: Vector3;
+  upVectorAtCapture: Vector3;
+  zoom: number;
+  /** The camera calibration applied to both vectors, or null when there was none. */
+  offsetDeg: number | null;
+};
+
+export type Photo = PixelSize & {
+  id: string;
+  siteId: string;
+  phase: PhotoPhase;
+  originalPath: string;
+  renderedPath: string;
+  /** A small JPEG of the rendered image, for grids and links. */
+  thumbnailPath: string;
+  layers: Layer[];
+  guide: GuideState;
+  /** Null for a library photo, and for one taken without a sensor reading. */
+  capturePose: CapturePose | null;
+  createdAt: string;
+};
+
+export type PhotoChange = {
+  photo: Omit<Photo, 'siteId' | 'createdAt'>;
+  site: SiteChoice;
+  /** Stored as a new measurement linked to the photo. */
+  plumbResult: AngleResult | null;
+};
+
+export interface PhotoStore {
+  /** Newest first. */
+  listPhotos(siteId: string): Promise<Photo[]>;
+  getPhoto(id: string): Promise<Photo | null>;
+  /** Inserts or updates the photo, with its measurement and any new site, in one transaction. */
+  savePhoto(change: PhotoChange): Promise<void>;
+  deletePhoto(id: string): Promise<void>;
+}

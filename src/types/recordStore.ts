@@ -1,0 +1,23 @@
+import type { CalibrationStore } from './calibration';
+import type { MeasurementStore } from './measurement';
+import type { PhotoStore } from './photo';
+import type { SettingsStore } from './settings';
+import type { SiteStore } from './site';
+import type { TagStore } from './tag';
+
+export interface MaintenanceStore {
+  /** Migrates the database. Must resolve before any other method is called. */
+  openDatabase(): Promise<void>;
+  hasSites(): Promise<boolean>;
+  /** Every file path that a row refers to. */
+  listReferencedPaths(): Promise<string[]>;
+}
+
+/** Each write is one transaction, and rejects with `StorageFullError` on a full disk. */
+export type RecordStore = MaintenanceStore &
+  SiteStore &
+  TagStore &
+  MeasurementStore &
+  PhotoStore &
+  CalibrationStore &
+  SettingsStore;
