@@ -1,0 +1,60 @@
+import { createId, getCurrentTime } from '@/domain/records/identity';
+import type { MeasurementStore, PageRequest } from '@/types/measurement';
+import type { SqlDatabase } from '@/types/sqlDatabase';
+
+import { buildMeasurementInsert } from './measurementCommands';
+import { buildFilterCondition, type SqlCondition } from './measurementFilter';
+import { parseMeasurementRow, SELECT_MEASUREMENTS, type MeasurementRow } from './measurementRow';
+import { resolveSiteChoice } from './siteCommands';
+
+export function createMeasurementStore(database: SqlDatabase): MeasurementStore {
+  async function selectPage(condition: SqlCondition, page: PageRequest) {
+    const rows = await database.executeQuery<MeasurementRow>({
+      sql: `${SELECT_MEASUREMENTS} WHERE ${condition.sql}
+        ORDER BY created_at DESC, sequence_number DESC LIMIT ? OFFSET ?`,
+      params: [...condition.params, page.limit, page.offset],
+    });
+    return rows.map(parseMeasurementRow);
+  }
+
+  async function selectNewest(condition: SqlCondition) {
+    const [measurement] = await selectPage(condition, { offset: 0, limit: 1 });
+    return measurement ?? null;
+  }
+
+  const getMeasurement = (id: string) => selectNewest({ sql: 'id = ?', params: [id] });
+
+  return {
+    getMeasurement,
+
+    listMeasurements: (filter, page) => selectPage(buildFilterCondition(filter), page),
+
+    getLatestReading: startTime =>
+      selectNewest({ sql: "created_at >= ? AND placement <> 'camera'", params: [startTime] }),
+
+    async createMeasurement({ site, ...fields }) {
+      const id = createId();
+      const { siteId, siteCommand } = resolveSiteChoice(site);
+      await database.executeBatch([
+        siteCommand,
+        ...buildMeasurementInsert({ ...fields, id, siteId, createdAt: getCurrentTime() }),
+      ]);
+      const measurement = await getMeasurement(id);
+      if (!measurement) {
+        throw new Error(`measurement ${id} was not found after its commit`);
+      }
+      return measurement;
+    },
+
+    undoMeasurement: id =>
+      database.executeBatch([
+        {
+          sql: `UPDATE site SET last_sequence_number = last_sequence_number - 1
+            WHERE (id, last_sequence_number) =
+              (SELECT site_id, sequence_number FROM measurement WHERE measurement.id = ?)`,
+          params: [id],
+        },
+        { sql: 'DELETE FROM measurement WHERE id = ?', params: [id] },
+      ]),
+  };
+}
