@@ -1,0 +1,48 @@
+import { appendSample, isFiniteSample, SAMPLE_TIMEOUT_MS } from '@/domain/measurement/samples';
+import type { SensorKind, SensorSample, SensorSource } from '@/types/sensor';
+
+type SamplesListener = {
+  /** Receives the buffer after each new sample, and an empty one when the sensor stalls. */
+  onSamples(samples: SensorSample[]): void;
+  onUnavailable(): void;
+};
+
+/** Buffers a sensor's recent samples until the returned function is called. */
+export function subscribeToSamples(
+  sensorSource: SensorSource,
+  kind: SensorKind,
+  listener: SamplesListener,
+): () => void {
+  let samples: SensorSample[] = [];
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearSamples() {
+    clearTimeout(stallTimer);
+    samples = [];
+    listener.onSamples(samples);
+  }
+
+  let lastTimeMs: number | undefined;
+  const unsubscribe = sensorSource.subscribe(kind, {
+    onSample(sample) {
+      // A repeated timestamp is a stalled sensor replaying its last value.
+      if (!isFiniteSample(sample) || sample.t === lastTimeMs) {
+        return;
+      }
+      lastTimeMs = sample.t;
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(clearSamples, SAMPLE_TIMEOUT_MS);
+      samples = appendSample(samples, sample);
+      listener.onSamples(samples);
+    },
+    onUnavailable() {
+      clearSamples();
+      listener.onUnavailable();
+    },
+  });
+
+  return () => {
+    unsubscribe();
+    clearSamples();
+  };
+}
