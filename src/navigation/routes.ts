@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CapturePose } from '@/types/photo';
+import type { UprightFace } from '@/types/reading';
+
+export type TabRoutes = {
+  Measure: undefined;
+  Photo: undefined;
+  Sites: undefined;
+  Settings: undefined;
+};
+
+export type PhotoEditorSource =
+  | { type: 'saved'; photoId: string }
+  | { type: 'new'; temporaryUri: string; capturePose: CapturePose | null; hasCenterLine: boolean };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Calibrate: { uprightFace: UprightFace | null };
+  Camera: { origin: 'measure' | 'photo' };
+  PhotoEditor: PhotoEditorSource;
+  PhotoViewer: { photoId: string };
+  SiteDetail: { siteId: string };
+  MeasurementDetail: { measurementId: string };
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
