@@ -1,0 +1,11 @@
+import { SystemSection } from './SystemSection';
+import { TiltSection } from './TiltSection';
+
+export function ControlPanel() {
+  return (
+    <>
+      <TiltSection />
+      <SystemSection />
+    </>
+  );
+}
