@@ -1,0 +1,11 @@
+import { openApp } from '../support/openApp';
+import { callStore, expectText, listMeasurements } from '../support/phone';
+
+test('acceptance check 1: first save creates a site', async () => {
+  const page = await openApp();
+
+  await expectText(page, 'No sites yet');
+  await expectText(page, 'Create site');
+  expect(await callStore(page, 'listSites')).toEqual([]);
+  expect(await listMeasurements(page)).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../support/fakeServices';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  await renderApp(services);
+  await pressControl('Create site');
+});
+
+test('a new site appears in the list', async () => {
+  await typeText('Site name', '  田中邸 ');
+  await pressControl('Save');
+
+  expect(await screen.findByTestId('site-row')).toHaveTextContent(/^田中邸0 records/);
+});
+
+test.each([
+  ['a blank name', '\u3000 ', 'Enter a site name'],
+  ['a 61-character name', '𠮷'.repeat(61), 'Use 60 characters or fewer'],
+])('%s is refused', async (_description, name, expectedMessage) => {
+  await typeText('Site name', name);
+  await pressControl('Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(await services.recordStore.listSites()).toEqual([]);
+});
+
+test('full storage keeps the form and its text', async () => {
+  services.disk.isFull = true;
+  await typeText('Site name', 'Tanaka house');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/^Storage full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Tanaka house');
+});
+
+test('closing with typed text asks first', async () => {
+  await typeText('Site name', 'Tanaka house');
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import { createFakeFileStore } from './fakeFileStore';
+import { createTestStore } from './testStore';
+
+/** A `SensorSource` that emits only what the test tells it to. */
+export function createFakeSensor() {
+  const listeners = new Set();
+  return {
+    listeners,
+    subscribe(_kind, listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitSample: sample => listeners.forEach(listener => listener.onSample(sample)),
+    emitUnavailable: () => listeners.forEach(listener => listener.onUnavailable()),
+  };
+}
+
+/** A `Services` object of fakes. Set `disk.isFull` to fail both database and file writes. */
+export async function createFakeServices(overrides = {}) {
+  const { recordStore, database, disk } = await createTestStore();
+  return {
+    disk,
+    database,
+    recordStore,
+    fileStore: createFakeFileStore(disk),
+    sensorSource: createFakeSensor(),
+    imagePicker: { pickImage: jest.fn(async () => null) },
+    permissions: {
+      checkPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(async () => {}),
+    },
+    haptics: { triggerVibration: jest.fn() },
+    keepAwake: { acquireLock: jest.fn(() => jest.fn()) },
+    canvasFonts: { families: [], provider: null },
+    ...overrides,
+  };
+}
