@@ -1,0 +1,66 @@
+import styled from 'styled-components/native';
+
+import { Column, Fill, Row } from '@/components/common/layout';
+import { NumberField } from '@/components/common/NumberField';
+import { SegmentedControl, type SelectOption } from '@/components/common/SegmentedControl';
+import type { SlopeDraft, SlopeInputUnit } from '@/domain/calc/parseSlope';
+
+const UNIT_OPTIONS: SelectOption<SlopeInputUnit>[] = [
+  { value: 'degrees', label: 'Degrees' },
+  { value: 'percent', label: '%' },
+  { value: 'sun', label: 'sun' },
+  { value: 'ratio', label: '1/n' },
+];
+
+const UNIT_SYMBOLS = { degrees: '°', percent: '%', sun: 'sun' };
+
+type SlopeInputProps = {
+  label: string;
+  draft: SlopeDraft;
+  error: string | null;
+  onChange(draft: SlopeDraft): void;
+};
+
+/** Edits the input of `parseSlope`. A ratio has two fields, since Android's keypad has no slash. */
+export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
+  const fieldProps = {
+    value: draft.text,
+    error,
+    onChangeText: (text: string) => onChange({ ...draft, text }),
+  };
+  return (
+    <Column>
+      <SegmentedControl
+        label="Slope unit"
+        options={UNIT_OPTIONS}
+        value={draft.unit}
+        onChange={unit => onChange({ ...draft, unit })}
+      />
+      {draft.unit === 'ratio' ? (
+        <RatioRow>
+          <RiseColumn>
+            <NumberField
+              label="Rise"
+              unit="/"
+              value={draft.riseText}
+              onChangeText={riseText => onChange({ ...draft, riseText })}
+            />
+          </RiseColumn>
+          <Fill>
+            <NumberField label="Run" {...fieldProps} />
+          </Fill>
+        </RatioRow>
+      ) : (
+        <NumberField label={label} unit={UNIT_SYMBOLS[draft.unit]} {...fieldProps} />
+      )}
+    </Column>
+  );
+}
+
+const RatioRow = styled(Row)`
+  align-items: flex-start;
+`;
+
+const RiseColumn = styled.View`
+  width: 34%;
+`;
