@@ -2,12 +2,13 @@ import type { Services } from '@/types/services';
 
 import { pressBackButton } from './rendererShims';
 import { storeDatabaseFile } from './services/browserDatabase';
-import { setSwitches, setUpVector, useSimulation } from './simulation';
+import { setCameraView, setSwitches, setUpVector, useSimulation } from './simulation';
 
 function createDevControls(services: Services) {
   return {
     services,
     setUpVector,
+    setCameraView,
     setSwitches,
     pressBackButton,
     storeDatabaseFile,

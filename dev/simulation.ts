@@ -3,6 +3,8 @@ import { persist } from 'zustand/middleware';
 
 import type { Vector3 } from '@/types/geometry';
 
+import { FLOOR_VIEW, type RoomView } from './room/views';
+
 const DEFAULT_SWITCHES = {
   hasNoise: false,
   isSensorMissing: false,
@@ -17,8 +19,17 @@ const DEFAULT_SWITCHES = {
 
 export type Switches = typeof DEFAULT_SWITCHES;
 
-type Simulation = Switches & {
-  upVector: Vector3;
+type CameraView = RoomView & {
+  /** The clockwise rotation of the camera relative to the sensor, which calibration removes. */
+  cameraSkewDeg: number;
+};
+
+type Simulation = Switches & CameraView & DeviceActivity;
+
+type DeviceActivity = {
+  isCameraActive: boolean;
+  isTorchOn: boolean;
+  cameraZoom: number;
   /** The number of active sensor subscriptions. */
   sensorListenerCount: number;
   keepAwakeLockCount: number;
@@ -30,12 +41,19 @@ export const useSimulation = create<Simulation>()(
   persist(
     (): Simulation => ({
       ...DEFAULT_SWITCHES,
-      upVector: { x: 0, y: 0, z: 1 },
+      ...FLOOR_VIEW,
+      cameraSkewDeg: 0,
+      isCameraActive: false,
+      isTorchOn: false,
+      cameraZoom: 1,
       sensorListenerCount: 0,
       keepAwakeLockCount: 0,
       vibrationCount: 0,
     }),
-    { name: 'shinzumi-pose', partialize: ({ upVector }) => ({ upVector }) },
+    {
+      name: 'shinzumi-pose',
+      partialize: ({ upVector, viewpoint, headingDeg }) => ({ upVector, viewpoint, headingDeg }),
+    },
   ),
 );
 
@@ -45,6 +63,10 @@ export function setUpVector(upVector: Vector3): void {
   useSimulation.setState({
     upVector: { x: upVector.x / length, y: upVector.y / length, z: upVector.z / length },
   });
+}
+
+export function setCameraView(view: Partial<CameraView>): void {
+  useSimulation.setState(view);
 }
 
 export function setSwitches(switches: Partial<Switches>): void {

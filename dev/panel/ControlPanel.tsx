@@ -1,3 +1,4 @@
+import { CameraSection } from './CameraSection';
 import { SystemSection } from './SystemSection';
 import { TiltSection } from './TiltSection';
 
@@ -5,6 +6,7 @@ export function ControlPanel() {
   return (
     <>
       <TiltSection />
+      <CameraSection />
       <SystemSection />
     </>
   );

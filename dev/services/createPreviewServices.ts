@@ -4,6 +4,7 @@ import type { Services } from '@/types/services';
 import { addToCounter } from '../simulation';
 import { openBrowserDatabase } from './browserDatabase';
 import { openBrowserFileStore } from './browserFileStore';
+import { camera } from './camera';
 import { loadCanvasFonts } from './canvasFonts';
 import { imagePicker } from './imagePicker';
 import { permissions } from './permissions';
@@ -19,6 +20,7 @@ export async function createPreviewServices(): Promise<Services> {
     recordStore: createRecordStore(database),
     fileStore,
     sensorSource,
+    camera,
     imagePicker,
     permissions,
     canvasFonts,

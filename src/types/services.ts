@@ -1,5 +1,6 @@
 import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
+import type { Camera } from './camera';
 import type { FileStore } from './fileStore';
 import type { RecordStore } from './recordStore';
 import type { SensorSource } from './sensor';
@@ -36,6 +37,7 @@ export type Services = {
   recordStore: RecordStore;
   fileStore: FileStore;
   sensorSource: SensorSource;
+  camera: Camera;
   imagePicker: ImagePicker;
   permissions: Permissions;
   haptics: Haptics;

@@ -1,3 +1,4 @@
+import { createFakeCamera } from './fakeCamera';
 import { createFakeFileStore } from './fakeFileStore';
 import { createTestStore } from './testStore';
 
@@ -24,6 +25,7 @@ export async function createFakeServices(overrides = {}) {
     recordStore,
     fileStore: createFakeFileStore(disk),
     sensorSource: createFakeSensor(),
+    camera: createFakeCamera(),
     imagePicker: { pickImage: jest.fn(async () => null) },
     permissions: {
       checkPermission: jest.fn(async () => 'granted'),
