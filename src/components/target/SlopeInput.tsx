@@ -12,7 +12,7 @@ const UNIT_OPTIONS: SelectOption<SlopeInputUnit>[] = [
   { value: 'ratio', label: '1/n' },
 ];
 
-const UNIT_SYMBOLS = { degrees: '°', percent: '%', sun: 'sun' };
+const UNIT_LABELS = { degrees: 'degrees', percent: '%', sun: 'sun' };
 
 type SlopeInputProps = {
   label: string;
@@ -51,7 +51,7 @@ export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
           </Fill>
         </RatioRow>
       ) : (
-        <NumberField label={label} unit={UNIT_SYMBOLS[draft.unit]} {...fieldProps} />
+        <NumberField label={label} unit={UNIT_LABELS[draft.unit]} {...fieldProps} />
       )}
     </Column>
   );

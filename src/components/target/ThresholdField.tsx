@@ -33,7 +33,7 @@ export function ThresholdField({
     <Column>
       <NumberField
         label="Threshold"
-        unit="°"
+        unit="degrees"
         value={text}
         error={error ?? (isMissing ? THRESHOLD_RANGE_MESSAGE : null)}
         onChangeText={onChangeText}

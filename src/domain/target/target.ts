@@ -2,7 +2,9 @@ import { parseNumber } from '@/domain/calc/parseNumber';
 import type { ParseResult } from '@/domain/calc/parseResult';
 import { parseSlope, removeUnitSuffix, type SlopeDraft } from '@/domain/calc/parseSlope';
 import { VERTICAL_DEG } from '@/domain/calc/slope';
+import { convertToRadians } from '@/domain/math/angles';
 import { roundToTenth } from '@/domain/math/numbers';
+import { isUprightPose } from '@/domain/measurement/placement';
 import { formatDegrees } from '@/domain/records/formatDegrees';
 
 /** `angle` and `upright` each have a stored target. */
@@ -38,4 +40,19 @@ export function formatAcceptedRange(targetDeg: number, thresholdDeg: number): st
   const minimumDeg = Math.max(roundToTenth(targetDeg) - thresholdDeg, 0);
   const maximumDeg = Math.min(roundToTenth(targetDeg) + thresholdDeg, VERTICAL_DEG);
   return `${formatDegrees(minimumDeg)} to ${formatDegrees(maximumDeg)}`;
+}
+
+/** The message for a `targetDeg` that no reading in `context` can reach. Otherwise null. */
+export function getContextWarning(targetDeg: number | null, context: TargetContext): string | null {
+  if (targetDeg === null) {
+    return null;
+  }
+  const targetRad = convertToRadians(targetDeg);
+  const isUpright = isUprightPose({ x: 0, y: Math.sin(targetRad), z: Math.cos(targetRad) });
+  if (isUpright === (context === 'upright')) {
+    return null;
+  }
+  return isUpright
+    ? 'From 80° the upright target applies. Hold the phone upright to set that one.'
+    : 'An upright phone reads 80° to 90°, and plumb is 90°. Lay the phone down to set a slope.';
 }

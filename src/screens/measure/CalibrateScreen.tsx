@@ -1,5 +1,18 @@
-import { Screen } from '@/components/common/Screen';
+import { useState } from 'react';
 
-export function CalibrateScreen() {
-  return <Screen title="Calibrate">{null}</Screen>;
+import { ReversalFlow } from '@/components/calibration/ReversalFlow';
+import type { RouteProps } from '@/navigation/routes';
+
+export function CalibrateScreen({ navigation, route }: RouteProps<'Calibrate'>) {
+  const [uprightFace, setUprightFace] = useState(route.params.uprightFace);
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  return (
+    <ReversalFlow
+      key={attemptIndex}
+      uprightFace={uprightFace}
+      onChangeUprightFace={setUprightFace}
+      onRestart={() => setAttemptIndex(attemptIndex + 1)}
+      onDone={() => navigation.goBack()}
+    />
+  );
 }

@@ -1,5 +1,15 @@
 import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { CalibrationSection } from '@/components/settings/CalibrationSection';
+import { MeasuringSection } from '@/components/settings/MeasuringSection';
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  return (
+    <Screen title="Settings">
+      <ScrollContent>
+        <MeasuringSection />
+        <CalibrationSection />
+      </ScrollContent>
+    </Screen>
+  );
 }
