@@ -1,10 +1,13 @@
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { JudgmentBadge } from '@/components/common/JudgmentBadge';
 import { Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
+import { formatDegrees } from '@/domain/records/formatDegrees';
+import { formatThreshold } from '@/domain/records/measurementProperties';
 import { formatAcceptedRange } from '@/domain/target/target';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 /** A null value is one whose field is empty or invalid. */
 type AcceptedRangeProps = { targetDeg: number | null; thresholdDeg: number | null };
@@ -17,9 +20,14 @@ export function AcceptedRange({ targetDeg, thresholdDeg }: AcceptedRangeProps) {
       ) : (
         <>
           <JudgmentBadge judgment="OK" />
-          <Text testID="accepted-range" variant="title" isTabular>
-            {formatAcceptedRange(targetDeg, thresholdDeg)}
-          </Text>
+          <View>
+            <Text testID="accepted-range" variant="title" isTabular>
+              {formatAcceptedRange(targetDeg, thresholdDeg)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              Target {formatDegrees(targetDeg)} {formatThreshold(thresholdDeg)}
+            </Text>
+          </View>
         </>
       )}
     </Panel>
@@ -27,7 +35,7 @@ export function AcceptedRange({ targetDeg, thresholdDeg }: AcceptedRangeProps) {
 }
 
 const Panel = styled(Row)`
-  min-height: ${sizes.touchTarget}px;
+  min-height: 58px;
   justify-content: center;
   padding: ${spacing.sm}px ${spacing.md}px;
   border-radius: ${radii.card}px;

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Column, Fill, Row } from '@/components/common/layout';
 import { NumberField } from '@/components/common/NumberField';
 import { SegmentedControl, type SelectOption } from '@/components/common/SegmentedControl';
+import { parseNumber } from '@/domain/calc/parseNumber';
 import type { SlopeDraft, SlopeInputUnit } from '@/domain/calc/parseSlope';
 
 const UNIT_OPTIONS: SelectOption<SlopeInputUnit>[] = [
@@ -23,9 +24,9 @@ type SlopeInputProps = {
 
 /** Edits the input of `parseSlope`. A ratio has two fields, since Android's keypad has no slash. */
 export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
+  const isRiseValid = parseNumber(draft.riseText) !== null;
   const fieldProps = {
     value: draft.text,
-    error,
     onChangeText: (text: string) => onChange({ ...draft, text }),
   };
   return (
@@ -43,15 +44,16 @@ export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
               label="Rise"
               unit="/"
               value={draft.riseText}
+              error={isRiseValid ? null : error}
               onChangeText={riseText => onChange({ ...draft, riseText })}
             />
           </RiseColumn>
           <Fill>
-            <NumberField label="Run" {...fieldProps} />
+            <NumberField label="Run" error={isRiseValid ? error : null} {...fieldProps} />
           </Fill>
         </RatioRow>
       ) : (
-        <NumberField label={label} unit={UNIT_LABELS[draft.unit]} {...fieldProps} />
+        <NumberField label={label} unit={UNIT_LABELS[draft.unit]} error={error} {...fieldProps} />
       )}
     </Column>
   );

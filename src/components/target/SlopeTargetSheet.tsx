@@ -4,7 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormSheet } from '@/components/overlay/FormSheet';
 import { formatDegrees } from '@/domain/records/formatDegrees';
-import type { TargetContext } from '@/domain/target/target';
+import { getContextWarning, type TargetContext } from '@/domain/target/target';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { InvalidFormError } from '@/types/errors';
 
@@ -61,6 +61,7 @@ export function SlopeTargetSheet({ context, onClose }: SlopeTargetSheetProps) {
             onChange={draft.setSlope}
           />
           <AcceptedRange targetDeg={draft.targetDeg} thresholdDeg={draft.thresholdDeg} />
+          <Notice tone="warning" message={getContextWarning(draft.targetDeg, context)} />
         </>
       ) : (
         <Notice tone="info" message="The angle is shown and saved as “Not judged”." />

@@ -50,7 +50,7 @@ function parseRatio(riseText: string, runText: string): ParseResult<Slope> {
   }
   const run = parseFraction(runText);
   if (!rise || !run) {
-    return { value: null, error: `Enter a number for the ${rise ? 'run' : 'rise'}` };
+    return NOT_A_NUMBER_RESULT;
   }
   return run.equals(0) ? TOO_STEEP_RESULT : convertTangent(rise.div(run));
 }
