@@ -93,6 +93,7 @@ function createPartition(): Face[][] {
       createBox(createInterval(x, 130), ROOM_Y, SURFACE, jointCompound),
     ),
     screws,
+    createBox([-JAMB_MM, JAMB_MM], SURFACE, PARTITION_Z, stud),
     createBox([-JAMB_MM - 45, JAMB_MM + 45], [OPENING_HEIGHT_MM, liningTopMm], PARTITION_Z, stud),
     createBox([-JAMB_MM - 45, -JAMB_MM], [0, OPENING_HEIGHT_MM], PARTITION_Z, stud),
     createBox([JAMB_MM, JAMB_MM + 45], [0, OPENING_HEIGHT_MM], PARTITION_Z, stud),

@@ -22,8 +22,9 @@ export type CameraPreviewProps = {
   isTorchOn: boolean;
   /** Magnification of the main wide lens, from 1. */
   zoom: number;
+  /** Called each time the active camera has started. */
   onReady(capabilities: CameraCapabilities): void;
-  /** The phone has no back camera, or its session failed. */
+  /** The phone has no back camera, another app holds it, or its session failed. */
   onUnavailable(): void;
 };
 

@@ -9,11 +9,14 @@ type CameraAccessStateProps = {
   reason: 'refused' | 'unavailable';
   /** A sentence that says what the user can do without the camera. */
   alternative?: string;
+  /** Offered when the camera is unavailable. */
+  onRetry?(): void;
 };
 
 export function CameraAccessState({
   reason,
   alternative = 'You can still choose a photo from the library.',
+  onRetry,
 }: CameraAccessStateProps) {
   const { permissions } = useServices();
   const { showError } = useOverlayHost();
@@ -23,7 +26,9 @@ export function CameraAccessState({
         icon={CameraOff}
         title="Camera not available"
         message={`This phone has no camera, or another app is using it. ${alternative}`}
-      />
+      >
+        {onRetry && <Button label="Try again" variant="secondary" onPress={onRetry} />}
+      </EmptyState>
     );
   }
   return (

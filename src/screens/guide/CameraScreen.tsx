@@ -1,81 +1,64 @@
-import { useRef, useState } from 'react';
-import styled from 'styled-components/native';
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
+import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
-import { convertToPhotoAxes, selectQuarterTurn } from '@/domain/guide/cameraOrientation';
-import { computeMeanUpVector } from '@/domain/measurement/samples';
+import { CameraLayout } from '@/components/guide/CameraLayout';
+import { LiveCamera } from '@/components/guide/LiveCamera';
+import { CameraAccessState } from '@/components/photo/CameraAccessState';
+import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
-import { useSensorSamples } from '@/hooks/useSensorSamples';
-import { useServices } from '@/hooks/useServices';
-import { useSubmission } from '@/hooks/useSubmission';
+import { useLibraryImport } from '@/hooks/useLibraryImport';
 import type { RouteProps } from '@/navigation/routes';
-import type { CameraHandle } from '@/types/camera';
-import type { Vector3 } from '@/types/geometry';
+import type { CapturedPhoto } from '@/services/capturePhotoWithPose';
 
 export function CameraScreen({ navigation, route }: RouteProps<'Camera'>) {
-  const { camera } = useServices();
+  const permission = useCameraPermission();
   const isActive = useIsScreenActive();
-  const cameraRef = useRef<CameraHandle>(null);
-  const upVectorRef = useRef<Vector3 | null>(null);
-  const [isReady, setIsReady] = useState(false);
-  const [zoom, setZoom] = useState(1);
-  useSensorSamples('gravity', isActive, samples => {
-    upVectorRef.current = computeMeanUpVector(samples);
-  });
+  const handleImport = useLibraryImport();
+  const [hasFailed, setHasFailed] = useState(false);
 
-  const { handleSubmit } = useSubmission(async () => {
-    const quarterTurn = upVectorRef.current ? selectQuarterTurn(upVectorRef.current, null) : 0;
-    const readUpVector = () =>
-      upVectorRef.current && convertToPhotoAxes(upVectorRef.current, quarterTurn);
-    const upVectorAtTap = readUpVector();
-    let upVectorAtCapture = upVectorAtTap;
-    const temporaryUri = await cameraRef.current?.capturePhoto({
-      quarterTurn,
-      onExposure() {
-        upVectorAtCapture = readUpVector();
-      },
-    });
-    if (temporaryUri) {
-      navigation.navigate('PhotoEditor', {
-        type: 'new',
-        temporaryUri,
-        capturePose: upVectorAtTap &&
-          upVectorAtCapture && { upVectorAtTap, upVectorAtCapture, zoom, offsetDeg: null },
-        hasCenterLine: route.params.origin === 'measure',
-      });
+  // The app that held the camera may have released it while this screen was inactive.
+  useEffect(() => {
+    if (isActive) {
+      setHasFailed(false);
     }
-  });
+  }, [isActive]);
 
+  function handleCapture(photo: CapturedPhoto) {
+    navigation.navigate('PhotoEditor', {
+      type: 'new',
+      ...photo,
+      hasCenterLine: route.params.origin === 'measure',
+    });
+  }
+
+  if (permission === null) {
+    return (
+      <CameraLayout footer={null}>
+        <LoadingState />
+      </CameraLayout>
+    );
+  }
+  if (permission === 'granted' && !hasFailed) {
+    return (
+      <LiveCamera
+        isActive={isActive}
+        onCapture={handleCapture}
+        onUnavailable={() => setHasFailed(true)}
+      />
+    );
+  }
   return (
     <Screen
-      title="Centre line"
-      actions={[1, 2].map(value => (
-        <Chip
-          key={value}
-          role="radio"
-          label={`Zoom ${value}×`}
-          isSelected={zoom === value}
-          onPress={() => setZoom(value)}
-        />
-      ))}
-      footer={<Button label="Take photo" disabled={!isReady} onPress={handleSubmit} />}
+      title="Camera"
+      footer={<Button label="Choose from library" icon={Images} onPress={handleImport} />}
     >
-      <Viewport>
-        <camera.Preview
-          ref={cameraRef}
-          isActive={isActive}
-          isTorchOn={false}
-          zoom={zoom}
-          onReady={() => setIsReady(true)}
-          onUnavailable={() => setIsReady(false)}
-        />
-      </Viewport>
+      <CameraAccessState
+        reason={permission === 'refused' ? 'refused' : 'unavailable'}
+        onRetry={hasFailed ? () => setHasFailed(false) : undefined}
+      />
     </Screen>
   );
 }
-
-const Viewport = styled.View`
-  aspect-ratio: 0.75;
-`;
