@@ -27,3 +27,12 @@ export function useMeasurement(id: string) {
     queryFn: () => recordStore.getMeasurement(id),
   });
 }
+
+/** The newest contact reading created at or after `startTime`. */
+export function useLatestReading(startTime: string) {
+  const { recordStore } = useServices();
+  return useQuery({
+    queryKey: [RECORDS_KEY, 'latestReading', startTime],
+    queryFn: () => recordStore.getLatestReading(startTime),
+  });
+}

@@ -22,12 +22,16 @@ export function subscribeToSamples(
     listener.onSamples(samples);
   }
 
-  let lastTimeMs: number | undefined;
+  let lastTimeMs = -Infinity;
   const unsubscribe = sensorSource.subscribe(kind, {
     onSample(sample) {
       // A repeated timestamp is a stalled sensor replaying its last value.
       if (!isFiniteSample(sample) || sample.t === lastTimeMs) {
         return;
+      }
+      // After a suspension, the next sample can be delivered before the overdue timer fires.
+      if (samples.length > 0 && sample.t - lastTimeMs > SAMPLE_TIMEOUT_MS) {
+        clearSamples();
       }
       lastTimeMs = sample.t;
       clearTimeout(stallTimer);

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Fill } from '@/components/common/layout';
+import { computeDirection } from '@/domain/measurement/direction';
+import type { ReadyReadout } from '@/domain/measurement/readout';
+import { useLayoutSize, type LayoutSize } from '@/hooks/useLayoutSize';
+import type { ReadoutStore } from '@/stores/readoutStore';
+
+import { AngleDial } from './AngleDial';
+import { BubbleLevel } from './BubbleLevel';
+import { FIGURE_HEIGHT, FIGURE_WIDTH, SideFigures } from './SideFigures';
+
+/** The largest gauge that leaves room for the figures, either beside it or above it. */
+function computeGaugeSize({ width, height }: LayoutSize): number {
+  return Math.max(
+    Math.min(width - 2 * FIGURE_WIDTH, height),
+    Math.min(width, height - FIGURE_HEIGHT),
+  );
+}
+
+type GaugeRowProps = { store: ReadoutStore; readout: ReadyReadout };
+
+/** The mode's gauge, in whatever space is left, with a figure in each upper corner. */
+export function GaugeRow({ store, readout }: GaugeRowProps) {
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const size = layoutSize ? computeGaugeSize(layoutSize) : 0;
+  const { result } = readout;
+  return (
+    <Fill onLayout={handleLayout}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.gauge]}>
+        {result.kind === 'level' ? (
+          <BubbleLevel store={store} size={size} judgment={result.judgment} />
+        ) : (
+          <AngleDial
+            store={store}
+            size={size}
+            result={result}
+            direction={computeDirection(readout)}
+          />
+        )}
+      </View>
+      <SideFigures readout={readout} />
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The moving layers extend past the gauge, and must not intercept taps on the controls there.
+  gauge: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});
