@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { PROJECT_DIRECTORY, runCommand, runReactNativeScript } from './project.mjs';
+
+const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'test'];
+
+const HERMES_COMPILER_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[process.platform],
+  'hermesc',
+);
+
+function assertNoDevelopmentFiles(sourceMapPath) {
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sources.map(source => path.relative(PROJECT_DIRECTORY, source));
+  assert.ok(sourcePaths.includes('index.js'), 'the source map must list index.js');
+  const developmentPaths = sourcePaths.filter(sourcePath =>
+    DEVELOPMENT_DIRECTORIES.includes(sourcePath.split(path.sep)[0]),
+  );
+  assert.ok(
+    developmentPaths.length === 0,
+    `the release bundle contains development files: ${developmentPaths.join(', ')}`,
+  );
+}
+
+function formatFileSize(filePath) {
+  return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
+}
+
+export function checkReleaseBundle(platform, outputDirectory) {
+  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${bundlePath}.hbc`;
+  runReactNativeScript('cli.js', [
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    // The Gradle and Xcode builds also give Hermes an unminified bundle.
+    '--minify=false',
+    '--max-workers=2',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
+  assertNoDevelopmentFiles(sourceMapPath);
+  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  console.log(
+    `${platform}: the release bundle is ${formatFileSize(bytecodePath)} of Hermes bytecode, from ${formatFileSize(bundlePath)} of JavaScript`,
+  );
+}
