@@ -1,6 +1,7 @@
 import { createRecordStore } from '@/database/createRecordStore';
 import type { Services } from '@/types/services';
 
+import { camera } from './camera';
 import { canvasFonts } from './canvasFonts';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
     recordStore: createRecordStore(sqlDatabase),
     fileStore,
     sensorSource,
+    camera,
     imagePicker,
     permissions,
     haptics,
