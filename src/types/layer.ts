@@ -1,4 +1,4 @@
-import type { Corners, Point } from './geometry';
+import type { Point } from './geometry';
 import type { MarkupColor } from './settings';
 
 export type GuideTool = 'centerLine' | 'findCenter' | 'checkPlumb';
@@ -17,27 +17,41 @@ export type TextLayer = LayerBase & { type: 'text'; text: string };
 
 export type Layer = LineLayer | TextLayer;
 
+export type FindCenterHandleId = 'topLeft' | 'topRight' | 'bottomRight' | 'bottomLeft' | 'marker';
+
+export type CheckPlumbHandleId = 'start' | 'end';
+
+export type HandleId = FindCenterHandleId | CheckPlumbHandleId;
+
+/** A handle is absent until the user has placed it, so no result can rest on a default position. */
+type PlacedHandles<Id extends HandleId> = Partial<Record<Id, Point>>;
+
 export type FindCenterState = {
-  corners: Corners;
+  handles: PlacedHandles<FindCenterHandleId>;
   /** Equal divisions across and down, from 2 to 12. */
   columnCount: number;
   rowCount: number;
   widthMm: number | null;
   heightMm: number | null;
-  marker: Point | null;
 };
 
 export type CheckPlumbState = {
-  start: Point;
-  end: Point;
-  /** The threshold in force when the handles were placed. */
+  handles: PlacedHandles<CheckPlumbHandleId>;
+  /** The threshold in force when the first handle was placed. */
   thresholdDeg: number;
 };
 
-/** The inputs of the guide tools, in layer coordinates. A tool that is not placed is null. */
+/** The inputs of the guide tools, in layer coordinates. A tool that is not in use is null. */
 export type GuideState = {
   color: MarkupColor;
   hasCenterLine: boolean;
   findCenter: FindCenterState | null;
   checkPlumb: CheckPlumbState | null;
+};
+
+/** Everything that the editor changes, as one immutable value. */
+export type Markup = {
+  guide: GuideState;
+  /** The layers that are not generated from `guide`. */
+  annotations: Layer[];
 };

@@ -14,7 +14,13 @@ export type CapturePose = {
   offsetDeg: number | null;
 };
 
-export type Photo = PixelSize & {
+/** The upright size of the original, and how it was taken. */
+export type PhotoGeometry = PixelSize & {
+  /** Null for a library photo, and for one taken without a sensor reading. */
+  capturePose: CapturePose | null;
+};
+
+export type Photo = PhotoGeometry & {
   id: string;
   siteId: string;
   phase: PhotoPhase;
@@ -24,10 +30,13 @@ export type Photo = PixelSize & {
   thumbnailPath: string;
   layers: Layer[];
   guide: GuideState;
-  /** Null for a library photo, and for one taken without a sensor reading. */
-  capturePose: CapturePose | null;
   createdAt: string;
 };
+
+/** What the editor has open: a stored photo, or a temporary file from the camera or the library. */
+export type EditedPhoto =
+  | { type: 'saved'; photo: Photo }
+  | { type: 'new'; temporaryUri: string; capturePose: CapturePose | null; hasCenterLine: boolean };
 
 export type PhotoChange = {
   photo: Omit<Photo, 'siteId' | 'createdAt'>;
