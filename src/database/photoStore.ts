@@ -25,7 +25,7 @@ function parsePhotoRow(row: PhotoRow): Photo {
   };
 }
 
-/** An update keeps the original file, its size, its capture pose and its time. */
+/** An update keeps the site, the original file, its size, its capture pose and its time. */
 function buildPhotoUpsert(photo: Photo): SqlCommand {
   return buildInsert(
     'photo',
@@ -43,7 +43,7 @@ function buildPhotoUpsert(photo: Photo): SqlCommand {
       guide: JSON.stringify(photo.guide),
       layers: JSON.stringify(photo.layers),
     },
-    `ON CONFLICT (id) DO UPDATE SET site_id = excluded.site_id, phase = excluded.phase,
+    `ON CONFLICT (id) DO UPDATE SET phase = excluded.phase,
       rendered_path = excluded.rendered_path, thumbnail_path = excluded.thumbnail_path,
       guide = excluded.guide, layers = excluded.layers`,
   );

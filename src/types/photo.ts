@@ -33,10 +33,15 @@ export type Photo = PhotoGeometry & {
   createdAt: string;
 };
 
-/** What the editor has open: a stored photo, or a temporary file from the camera or the library. */
-export type EditedPhoto =
-  | { type: 'saved'; photo: Photo }
-  | { type: 'new'; temporaryUri: string; capturePose: CapturePose | null; hasCenterLine: boolean };
+/** A temporary file from the camera or the library. */
+export type NewPhotoSource = {
+  type: 'new';
+  temporaryUri: string;
+  capturePose: CapturePose | null;
+  hasCenterLine: boolean;
+};
+
+export type EditedPhoto = NewPhotoSource | { type: 'saved'; photo: Photo };
 
 export type PhotoChange = {
   photo: Omit<Photo, 'siteId' | 'createdAt'>;

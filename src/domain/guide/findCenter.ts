@@ -42,7 +42,10 @@ function measureMarker(
     if (lengthMm === null) {
       return null;
     }
-    const margin = Math.hypot(shiftedRight[axis] - position[axis], shiftedDown[axis] - position[axis]);
+    const margin = Math.hypot(
+      shiftedRight[axis] - position[axis],
+      shiftedDown[axis] - position[axis],
+    );
     return {
       offsetMm: roundToInteger((position[axis] - 0.5) * lengthMm),
       marginMm: Math.max(1, roundToInteger(margin * lengthMm)),

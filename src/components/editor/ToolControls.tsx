@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Chip } from '@/components/common/Chip';
+import { JudgmentBadge } from '@/components/common/JudgmentBadge';
+import { useOverlayHost } from '@/components/overlay/overlayContext';
+import { resolveCapturePose } from '@/domain/guide/capturePose';
+import { checkPlumb } from '@/domain/guide/checkPlumb';
+import type { EditorStore } from '@/stores/editorStore';
+import type { GuideState } from '@/types/layer';
+
+import { DivisionsSheet } from './DivisionsSheet';
+import { NudgeButtons } from './NudgeButtons';
+import { RealSizeSheet } from './RealSizeSheet';
+
+export type ToolControlsProps = { store: EditorStore; guide: GuideState };
+
+export function CenterLineControls({ store, guide: { hasCenterLine } }: ToolControlsProps) {
+  const { geometry, updateGuide } = store.getState();
+  const { fault } = resolveCapturePose(geometry.capturePose);
+  return (
+    <Chip
+      label={fault ? 'Show centre mark' : 'Show plumb and level lines'}
+      icon={hasCenterLine ? Check : Plus}
+      isSelected={hasCenterLine}
+      onPress={() => updateGuide(guide => ({ ...guide, hasCenterLine: !guide.hasCenterLine }))}
+    />
+  );
+}
+
+export function FindCenterControls({ store }: ToolControlsProps) {
+  const { showSheet } = useOverlayHost();
+  return (
+    <>
+      <Chip
+        label="Size"
+        onPress={() =>
+          showSheet(closeSheet => <RealSizeSheet store={store} onClose={closeSheet} />)
+        }
+      />
+      <Chip
+        label="Divide"
+        onPress={() =>
+          showSheet(closeSheet => <DivisionsSheet store={store} onClose={closeSheet} />)
+        }
+      />
+      <NudgeButtons store={store} />
+    </>
+  );
+}
+
+export function CheckPlumbControls({ store, guide }: ToolControlsProps) {
+  const { geometry } = store.getState();
+  if (resolveCapturePose(geometry.capturePose).fault) {
+    return null;
+  }
+  const { reading } = checkPlumb(guide.checkPlumb, geometry);
+  return (
+    <>
+      {reading && (
+        <JudgmentBadge testID="plumb-judgment" judgment={reading.result.judgment} isLarge />
+      )}
+      <NudgeButtons store={store} />
+    </>
+  );
+}

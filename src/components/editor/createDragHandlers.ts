@@ -1,0 +1,45 @@
+import type { Handle } from '@/domain/guide/guideHandles';
+import { findHandleAt } from '@/domain/photo/findHandleAt';
+import { computeDistance, type Rect } from '@/domain/photo/photoCoordinates';
+import { getHandles, type EditorStore } from '@/stores/editorStore';
+import type { Point } from '@/types/geometry';
+
+/** A touch that moves less than this many points selects a handle without moving it. */
+const TOUCH_SLOP = 3;
+
+type Drag = { handle: Handle; origin: Point; hasMoved: boolean };
+
+/**
+ * Moves a handle by the finger's displacement, so that it never jumps to the finger.
+ * Each `touch` is in viewport coordinates. The handlers run on the JavaScript thread.
+ */
+export function createDragHandlers(store: EditorStore, photoRect: Rect) {
+  const { selectHandle, setIsAdjusting, moveHandle } = store.getState();
+  let drag: Drag | null = null;
+
+  return {
+    handleBegin(touch: Point) {
+      const handle = findHandleAt(touch, getHandles(store.getState()), photoRect);
+      if (handle) {
+        drag = { handle, origin: { x: touch.x, y: touch.y }, hasMoved: false };
+        selectHandle(handle.id);
+        setIsAdjusting(true);
+      }
+    },
+
+    handleUpdate(touch: Point) {
+      if (drag && (drag.hasMoved || computeDistance(drag.origin, touch) >= TOUCH_SLOP)) {
+        drag.hasMoved = true;
+        moveHandle(drag.handle.id, {
+          x: drag.handle.point.x + (touch.x - drag.origin.x) / photoRect.width,
+          y: drag.handle.point.y + (touch.y - drag.origin.y) / photoRect.height,
+        });
+      }
+    },
+
+    handleFinalize() {
+      drag = null;
+      setIsAdjusting(false);
+    },
+  };
+}
