@@ -30,6 +30,7 @@ type DeviceActivity = {
   isCameraActive: boolean;
   isTorchOn: boolean;
   cameraZoom: number;
+  lastPhotoUri: string | null;
   /** The number of active sensor subscriptions. */
   sensorListenerCount: number;
   keepAwakeLockCount: number;
@@ -46,6 +47,7 @@ export const useSimulation = create<Simulation>()(
       isCameraActive: false,
       isTorchOn: false,
       cameraZoom: 1,
+      lastPhotoUri: null,
       sensorListenerCount: 0,
       keepAwakeLockCount: 0,
       vibrationCount: 0,

@@ -27,7 +27,9 @@ async function capturePhoto({ quarterTurn, onExposure }: CaptureRequest): Promis
   drawCurrentView(canvas, createPhotoImage(quarterTurn, cameraZoom));
   // `toBlob` encodes in idle time, which a page that animates may not have for seconds.
   const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
-  return URL.createObjectURL(await response.blob());
+  const lastPhotoUri = URL.createObjectURL(await response.blob());
+  useSimulation.setState({ lastPhotoUri });
+  return lastPhotoUri;
 }
 
 function RoomPreview({
