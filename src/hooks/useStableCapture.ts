@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import {
   AVERAGE_WINDOW_MS,
   computeMeanUpVector,
-  isReadingStable,
+  isReadingSettled,
 } from '@/domain/measurement/samples';
 import type { Vector3 } from '@/types/geometry';
 import type { SensorSample } from '@/types/sensor';
@@ -61,7 +61,7 @@ export function useStableCapture(onInterrupted?: () => void) {
       return;
     }
     request.startTimeMs = Math.min(request.startTimeMs, newestSample.t);
-    if (newestSample.t - request.startTimeMs >= AVERAGE_WINDOW_MS && isReadingStable(samples)) {
+    if (newestSample.t - request.startTimeMs >= AVERAGE_WINDOW_MS && isReadingSettled(samples)) {
       resolveRequest(upVector);
     }
   });

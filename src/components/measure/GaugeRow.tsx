@@ -23,21 +23,17 @@ type GaugeRowProps = { store: ReadoutStore; readout: ReadyReadout };
 /** The mode's gauge, in whatever space is left, with a figure in each upper corner. */
 export function GaugeRow({ store, readout }: GaugeRowProps) {
   const [layoutSize, handleLayout] = useLayoutSize();
-  const size = layoutSize ? computeGaugeSize(layoutSize) : 0;
   const { result } = readout;
+  const renderGauge = (size: number) =>
+    result.kind === 'level' ? (
+      <BubbleLevel store={store} size={size} judgment={result.judgment} />
+    ) : (
+      <AngleDial store={store} size={size} result={result} direction={computeDirection(readout)} />
+    );
   return (
     <Fill onLayout={handleLayout}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.gauge]}>
-        {result.kind === 'level' ? (
-          <BubbleLevel store={store} size={size} judgment={result.judgment} />
-        ) : (
-          <AngleDial
-            store={store}
-            size={size}
-            result={result}
-            direction={computeDirection(readout)}
-          />
-        )}
+        {layoutSize && renderGauge(computeGaugeSize(layoutSize))}
       </View>
       <SideFigures readout={readout} />
     </Fill>

@@ -6,6 +6,7 @@ export const AVERAGE_WINDOW_MS = 200;
 /** Without a valid sample for this long there is no reading. */
 export const SAMPLE_TIMEOUT_MS = 1000;
 const STABILITY_TOLERANCE_DEG = 0.15;
+const HALF_WINDOW_TOLERANCE_DEG = STABILITY_TOLERANCE_DEG / 2;
 
 export function isFiniteSample({ x, y, z, t }: SensorSample): boolean {
   return Number.isFinite(x + y + z + t);
@@ -40,15 +41,19 @@ function selectValidSamples(samples: SensorSample[]): SensorSample[] {
   return validSamples;
 }
 
-/** Averages the window that ends `ageMs` before the newest sample. */
-function computeWindowMean(samples: SensorSample[], ageMs: number): Vector3 | null {
+/** Averages the `durationMs` that end `ageMs` before the newest sample. */
+function computeWindowMean(
+  samples: SensorSample[],
+  ageMs: number,
+  durationMs = AVERAGE_WINDOW_MS,
+): Vector3 | null {
   const validSamples = selectValidSamples(samples);
   const newestSample = validSamples.at(-1);
   if (!newestSample) {
     return null;
   }
   const endMs = newestSample.t - ageMs;
-  const windowSamples = validSamples.filter(({ t }) => t > endMs - AVERAGE_WINDOW_MS && t <= endMs);
+  const windowSamples = validSamples.filter(({ t }) => t > endMs - durationMs && t <= endMs);
   return normalizeVector(windowSamples.reduce(addVectors, { x: 0, y: 0, z: 0 }));
 }
 
@@ -64,4 +69,17 @@ export function isReadingStable(samples: SensorSample[]): boolean {
     return false;
   }
   return computeAngleBetweenDeg(currentMean, previousMean) <= STABILITY_TOLERANCE_DEG;
+}
+
+/**
+ * True when the reading is stable and its newer half agrees with it. Stability alone is not
+ * enough for a record: a knock that straddles the two windows shifts both by the same angle.
+ */
+export function isReadingSettled(samples: SensorSample[]): boolean {
+  const mean = computeMeanUpVector(samples);
+  const newerHalfMean = computeWindowMean(samples, 0, AVERAGE_WINDOW_MS / 2);
+  if (!mean || !newerHalfMean || !isReadingStable(samples)) {
+    return false;
+  }
+  return computeAngleBetweenDeg(mean, newerHalfMean) <= HALF_WINDOW_TOLERANCE_DEG;
 }
