@@ -1,4 +1,4 @@
-import Unplug from 'lucide-react-native/icons/unplug';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -48,12 +48,10 @@ export function ReversalFlow({
     return (
       <Screen title="Calibrate">
         <EmptyState
-          icon={Unplug}
+          icon={CircleOff}
           title="Sensor not available"
           message="Calibrating needs the motion sensor. Your stored calibrations are unchanged."
-        >
-          <Button label="Close" onPress={onDone} />
-        </EmptyState>
+        />
       </Screen>
     );
   }

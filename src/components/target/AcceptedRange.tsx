@@ -4,8 +4,7 @@ import styled from 'styled-components/native';
 import { JudgmentBadge } from '@/components/common/JudgmentBadge';
 import { Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
-import { formatDegrees } from '@/domain/records/formatDegrees';
-import { formatThreshold } from '@/domain/records/measurementProperties';
+import { formatTolerance } from '@/domain/measurement/formatReadout';
 import { formatAcceptedRange } from '@/domain/target/target';
 import { colors, radii, spacing } from '@/theme';
 
@@ -25,7 +24,7 @@ export function AcceptedRange({ targetDeg, thresholdDeg }: AcceptedRangeProps) {
               {formatAcceptedRange(targetDeg, thresholdDeg)}
             </Text>
             <Text variant="caption" color="textSecondary">
-              Target {formatDegrees(targetDeg)} {formatThreshold(thresholdDeg)}
+              Target {formatTolerance(targetDeg, thresholdDeg)}
             </Text>
           </View>
         </>
