@@ -13,7 +13,10 @@ async function openSettingsRow(label) {
 
 beforeEach(async () => {
   services = await createFakeServices();
+  jest.useFakeTimers();
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('Threshold', () => {
   test('a typed value is stored and listed', async () => {

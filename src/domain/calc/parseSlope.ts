@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { convertToDegrees } from '@/domain/math/angles';
 
-import { normalizeNumberText, parseFraction, parseNumber } from './parseNumber';
+import { normalizeNumberText, parseFraction } from './parseNumber';
 import type { ParseResult } from './parseResult';
 import { UNIT_RUNS, VERTICAL_DEG } from './slope';
 
