@@ -29,6 +29,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
       importFile(`data:application/octet-stream;base64,${base64Data}`, path),
     async deleteFile(path) {
       await del(path);
+      URL.revokeObjectURL(uriByPath.get(path) ?? '');
       uriByPath.delete(path);
     },
     deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),

@@ -28,6 +28,7 @@ function HandleList({ store, photoRect }: { store: EditorStore; photoRect: Rect 
 function ViewportContent({ store, image, viewport }: EditorViewportProps & { viewport: Size }) {
   const photoRect = useMemo(() => fitPhoto(store.getState().geometry, viewport), [store, viewport]);
   const dragGesture = useMemo(() => {
+    // Inline callbacks would be compiled to worklets, which copy the variables they capture.
     const handlers = createDragHandlers(store, photoRect);
     return Gesture.Pan()
       .runOnJS(true)

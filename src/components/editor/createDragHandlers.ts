@@ -6,6 +6,8 @@ import type { Point } from '@/types/geometry';
 
 /** A touch that moves less than this many points selects a handle without moving it. */
 const TOUCH_SLOP = 3;
+/** Larger, so that a gloved tap does not place a handle at its default position. */
+const PLACEMENT_SLOP = 10;
 
 type Drag = { handle: Handle; origin: Point; hasMoved: boolean };
 
@@ -28,7 +30,8 @@ export function createDragHandlers(store: EditorStore, photoRect: Rect) {
     },
 
     handleUpdate(touch: Point) {
-      if (drag && (drag.hasMoved || computeDistance(drag.origin, touch) >= TOUCH_SLOP)) {
+      const slop = drag?.handle.isPlaced ? TOUCH_SLOP : PLACEMENT_SLOP;
+      if (drag && (drag.hasMoved || computeDistance(drag.origin, touch) >= slop)) {
         drag.hasMoved = true;
         moveHandle(drag.handle.id, {
           x: drag.handle.point.x + (touch.x - drag.origin.x) / photoRect.width,

@@ -26,7 +26,7 @@ function drawDashedOutline(canvas: SkCanvas, handles: Handle[], target: DrawingT
     y: point.y * target.height,
   }));
   const dashEffect = Skia.PathEffect.MakeDash(DASH_INTERVALS, 0);
-  strokeWithHalo('white', 1, paint => {
+  strokeWithHalo('white', 1.5, paint => {
     paint.setPathEffect(dashEffect);
     points.forEach((end, index) => {
       const start = points.length > 2 ? points.at(index - 1) : points[index - 1];
@@ -49,7 +49,7 @@ export function recordOverlay(state: EditorState, target: DrawingTarget): SkPict
   });
 }
 
-/** Omits labels and keeps the stroke width, so that the edge under a handle stays visible. */
+/** Omits labels and thins the strokes, so that the edge under a handle stays visible. */
 export function recordMagnifiedOverlay(state: EditorState, target: DrawingTarget): SkPicture {
   const layers = buildLayers(state.markup, state.geometry).filter(layer => layer.type !== 'text');
   return recordPicture(canvas =>
@@ -57,6 +57,7 @@ export function recordMagnifiedOverlay(state: EditorState, target: DrawingTarget
       ...target,
       width: target.width * MAGNIFICATION,
       height: target.height * MAGNIFICATION,
+      unit: target.unit / 2,
     }),
   );
 }

@@ -14,7 +14,8 @@ import { mapPointToPhoto } from './rectangleMapping';
 
 /** Fractions of the photo's short side. */
 const CROSS_RADIUS_RATIO = 0.025;
-const LABEL_OFFSET_RATIO = 0.13;
+const LABEL_OFFSET_RATIO = 0.14;
+const LABEL_EXTENT_RATIO = 0.19;
 
 /** A line or a label, in pixels. */
 type Shape = { start: Point; end: Point } | { center: Point; text: string };
@@ -28,11 +29,13 @@ function createCross({ x, y }: Point, size: PixelSize): Shape[] {
   }));
 }
 
-/** Below `anchor`, or above it near the bottom of the photo. */
-function createLabel(text: string, anchor: Point, size: PixelSize): Shape {
-  const offsetPx = LABEL_OFFSET_RATIO * Math.min(size.widthPx, size.heightPx);
-  const isBelow = anchor.y + 1.5 * offsetPx <= size.heightPx;
-  return { text, center: { x: anchor.x, y: anchor.y + (isBelow ? offsetPx : -offsetPx) } };
+/** Above or below `anchor`: on the side away from `subject`, unless that side has no room. */
+function createLabel(text: string, anchor: Point, subject: Point, size: PixelSize): Shape {
+  const gapPx = LABEL_OFFSET_RATIO * Math.min(size.widthPx, size.heightPx);
+  const offsetPx = anchor.y < subject.y ? -gapPx : gapPx;
+  const outerEdgePx = anchor.y + (LABEL_EXTENT_RATIO / LABEL_OFFSET_RATIO) * offsetPx;
+  const hasRoom = outerEdgePx >= 0 && outerEdgePx <= size.heightPx;
+  return { text, center: { x: anchor.x, y: anchor.y + (hasRoom ? offsetPx : -offsetPx) } };
 }
 
 /** Through the photo's center from edge to edge, `angleDeg` clockwise from the top. */
@@ -82,7 +85,8 @@ function listFindCenterShapes({ findCenter: state }: GuideState, photo: PhotoGeo
     return grid;
   }
   const { marker } = result;
-  const label = createLabel(formatMarkerReading(marker), marker.pixel, photo);
+  const center = mapPointToPhoto(result.corners, { x: 0.5, y: 0.5 });
+  const label = createLabel(formatMarkerReading(marker), marker.pixel, center, photo);
   return [...grid, ...createCross(marker.pixel, photo), label];
 }
 
@@ -93,8 +97,10 @@ function listCheckPlumbShapes({ checkPlumb: state }: GuideState, photo: PhotoGeo
   }
   const start = convertToPixels(state.handles.start, photo);
   const end = convertToPixels(state.handles.end, photo);
-  const text = `${JUDGMENT_LABELS[reading.result.judgment]} · ${formatPlumbReading(reading)}`;
-  return [{ start, end }, createLabel(text, start.y > end.y ? start : end, photo)];
+  const readingLines = formatPlumbReading(reading).replace(', ', ',\n');
+  const text = `${JUDGMENT_LABELS[reading.result.judgment]} · ${readingLines}`;
+  const [top, bottom] = start.y < end.y ? [start, end] : [end, start];
+  return [{ start, end }, createLabel(text, bottom, top, photo)];
 }
 
 /** Every layer of a photo in drawing order: guide lines, guide labels, then annotations. */

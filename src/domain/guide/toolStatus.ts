@@ -29,7 +29,8 @@ function describeCenterLine(guide: GuideState, photo: PhotoGeometry): ToolStatus
   }
   return {
     title: `Plumb and level lines are ${guide.hasCenterLine ? 'on' : 'off'}`,
-    detail: 'They cross at the centre of the photo, and are true only there.',
+    detail:
+      'Compare a post only with the plumb line on top of it. To either side, perspective tilts it.',
   };
 }
 

@@ -7,7 +7,7 @@ import { drawLabel } from './drawLabel';
 import { strokeWithHalo } from './strokeWithHalo';
 
 /** In drawing units. */
-const LINE_WIDTH = 1.25;
+const LINE_WIDTH = 1.75;
 
 function drawLine(
   canvas: SkCanvas,

@@ -62,7 +62,7 @@ export async function loadPhotoImage(uri: string): Promise<LoadedPhoto> {
     const size = limitSize(originalSize, MAX_RENDERED_PHOTO_SIZE_PX);
     const image = renderImage(size, canvas => {
       drawScaledImage(canvas, original, size);
-      // Skia decodes on the first draw, and draws nothing when the data after the header is invalid.
+      // Native Skia decodes on the first draw, and draws nothing when the pixel data is invalid.
       if (
         original.getImageInfo().alphaType === AlphaType.Opaque &&
         isFirstPixelTransparent(canvas)

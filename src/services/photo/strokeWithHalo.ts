@@ -4,7 +4,7 @@ import { colors, markupColors } from '@/theme';
 import type { MarkupColor } from '@/types/settings';
 
 /** The width of a halo, as a multiple of the width of its stroke. */
-const HALO_WIDTH_RATIO = 2.2;
+const HALO_WIDTH_RATIO = 1.7;
 
 /** Calls `drawShape` twice: for a contrasting halo, then for the stroke itself. */
 export function strokeWithHalo(

@@ -2,9 +2,9 @@ import { PNG } from 'pngjs';
 
 import { callStore, expectText, fillField, openTab, selectOption, tapButton } from './phone';
 
-export const SITE_NAME = 'Tanaka house';
+const SITE_NAME = 'Tanaka house';
 
-export const CORNER_LABELS = {
+const CORNER_LABELS = {
   topLeft: 'Top left corner',
   topRight: 'Top right corner',
   bottomRight: 'Bottom right corner',
@@ -63,7 +63,7 @@ export async function holdHandleAt(page, name, point) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   // Leaves the touch slop, in case `point` is within it.
-  await page.mouse.move(start.x + 8, start.y);
+  await page.mouse.move(start.x + 12, start.y);
   await page.mouse.move(end.x, end.y, { steps: 2 });
 }
 
@@ -92,7 +92,8 @@ export async function enterRealSize(page, widthText, heightText = '') {
   await tapButton(page, 'Apply');
 }
 
-export function getToolStatus(page) {
+export async function getToolStatus(page) {
+  await waitForPaint(page);
   return page.getByTestId('tool-status').innerText();
 }
 
