@@ -35,7 +35,11 @@ function clipToNearPlane(polygon: Vector3[]): Vector3[] {
 }
 
 /** Resizes `canvas` to `image` and draws the room on it. */
-export function drawRoom(canvas: HTMLCanvasElement, view: RoomView, image: RoomImage): void {
+export function drawRoom(
+  canvas: HTMLCanvasElement | OffscreenCanvas,
+  view: RoomView,
+  image: RoomImage,
+): void {
   Object.assign(canvas, { width: image.widthPx, height: image.heightPx });
   // `willReadFrequently` selects the CPU rasterizer, which is far faster than an emulated GPU.
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });

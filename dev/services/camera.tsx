@@ -4,17 +4,27 @@ import useLatestCallback from 'use-latest-callback';
 import type { Camera, CameraPreviewProps, CaptureRequest } from '@/types/camera';
 
 import { drawRoom } from '../room/drawRoom';
+import PhotoWorker from '../room/photoWorker?worker&inline';
 import { createPhotoImage, type RoomImage } from '../room/projection';
 import { useSimulation } from '../simulation';
 
 const CAPABILITIES = { hasTorch: true, maxZoom: 8 };
 const PREVIEW_SIZE = { widthPx: 720, heightPx: 960 };
-const JPEG_QUALITY = 0.9;
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
-function drawCurrentView(canvas: HTMLCanvasElement, image: RoomImage): void {
-  const state = useSimulation.getState();
-  drawRoom(canvas, state, { ...image, rotationDeg: image.rotationDeg + state.cameraSkewDeg });
+function getCurrentScene(image: RoomImage) {
+  const view = useSimulation.getState();
+  return { view, image: { ...image, rotationDeg: image.rotationDeg + view.cameraSkewDeg } };
+}
+
+/** Uses a worker, because a phone's camera does not block the thread that receives sensor samples. */
+function encodePhoto(image: RoomImage): Promise<Blob> {
+  const worker = new PhotoWorker();
+  return new Promise<Blob>((resolve, reject) => {
+    worker.addEventListener('message', event => resolve(event.data));
+    worker.addEventListener('error', reject);
+    worker.postMessage(getCurrentScene(image));
+  }).finally(() => worker.terminate());
 }
 
 async function capturePhoto({ quarterTurn, onExposure }: CaptureRequest): Promise<string> {
@@ -22,12 +32,9 @@ async function capturePhoto({ quarterTurn, onExposure }: CaptureRequest): Promis
   if (!isCameraActive || isCaptureFailing) {
     throw new Error(`capture failed with isCameraActive ${isCameraActive}`);
   }
-  const canvas = document.createElement('canvas');
   onExposure();
-  drawCurrentView(canvas, createPhotoImage(quarterTurn, cameraZoom));
-  // `toBlob` encodes in idle time, which a page that animates may not have for seconds.
-  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
-  const lastPhotoUri = URL.createObjectURL(await response.blob());
+  const photo = await encodePhoto(createPhotoImage(quarterTurn, cameraZoom));
+  const lastPhotoUri = URL.createObjectURL(photo);
   useSimulation.setState({ lastPhotoUri });
   return lastPhotoUri;
 }
@@ -61,9 +68,10 @@ function RoomPreview({
     if (!isRunning || !canvas) {
       return undefined;
     }
-    const unsubscribe = useSimulation.subscribe(() =>
-      drawCurrentView(canvas, { ...PREVIEW_SIZE, zoom, rotationDeg: 0 }),
-    );
+    const unsubscribe = useSimulation.subscribe(() => {
+      const { view, image } = getCurrentScene({ ...PREVIEW_SIZE, zoom, rotationDeg: 0 });
+      drawRoom(canvas, view, image);
+    });
     useSimulation.setState({ isCameraActive: true, isTorchOn, cameraZoom: zoom });
     return () => {
       unsubscribe();

@@ -14,6 +14,8 @@ import useLatestCallback from 'use-latest-callback';
 import type { Camera, CameraPreviewProps, CaptureRequest } from '@/types/camera';
 import type { QuarterTurn } from '@/types/geometry';
 
+import { convertPathToUri } from './filePaths';
+
 // The library names the two landscapes oppositely. With the left edge down, Android needs
 // `Surface.ROTATION_90`, which is "right", and iOS needs `landscapeRight`, which is "left".
 const ANDROID_ORIENTATIONS = ['up', 'right', 'down', 'left'] as const;
@@ -29,7 +31,7 @@ async function capturePhoto(output: CameraPhotoOutput, request: CaptureRequest):
     { flashMode: 'off' },
     { onWillCapturePhoto: request.onExposure },
   );
-  return `file://${encodeURI(filePath)}`;
+  return convertPathToUri(filePath);
 }
 
 function DevicePreview({

@@ -8,6 +8,8 @@ import { CANCELLATION_PREFIX, createFakeNativeCamera } from './support/fakeNativ
 
 let mockNative;
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+
 // The library's own JavaScript runs on top of the fake hybrid objects.
 jest.mock('react-native-nitro-modules', () => ({
   callback: handler => handler,

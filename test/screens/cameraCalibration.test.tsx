@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { holdCameraPose, openCameraScreen, queryOverlayPart } from '../support/cameraScreen';
 import { pressControl } from '../support/renderApp';
 
-// With real timers, a slow machine would trigger the sensor's stall timeout between two steps.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -10,6 +10,9 @@ import {
 import { createFakeCamera } from '../support/fakeCamera';
 import { pressControl } from '../support/renderApp';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test.each([0, 1, 2, 3])('the readout is upright at quarter turn %d', async quarterTurn => {
   const services = await openCameraScreen();
 

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { PhotoEditorScreen } from '@/screens/photo/PhotoEditorScreen';
 
-import { holdCameraPose, openCameraScreen } from '../support/cameraScreen';
-import { pressControl } from '../support/renderApp';
+import { holdCameraPose, layOutViewfinder, openCameraScreen } from '../support/cameraScreen';
+import { createFakeServices } from '../support/fakeServices';
+import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('@/screens/photo/PhotoEditorScreen', () => ({
   PhotoEditorScreen: Object.defineProperty(
@@ -47,6 +48,17 @@ test('the shutter opens the editor with the photo, its pose and its zoom', async
     hasCenterLine: false,
     capturePose: { upVectorAtCapture: { y: expect.closeTo(1, 9) }, zoom: 2, offsetDeg: null },
   });
+});
+
+test('a photo taken from Measure keeps the centre line', async () => {
+  await renderApp(await createFakeServices());
+  await pressControl('Measure');
+  await pressControl('Centre line');
+  await layOutViewfinder();
+
+  await pressControl('Take photo');
+
+  expect(getEditorParams().hasCenterLine).toBe(true);
 });
 
 test('a double tap takes one photo, at the zoom of the first tap', async () => {

@@ -24,7 +24,7 @@ export async function openCameraScreen(overrides = {}) {
   return services;
 }
 
-/** Emits samples of one pose for `durationMs` of sensor time. */
+/** Emits samples of one pose for `durationMs` of sensor time. Use fake timers, or the sensor may time out. */
 export function holdCameraPose({ sensorSource }, rollDeg, pitchDeg = 0, durationMs = 600) {
   return act(async () => {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {

@@ -19,6 +19,11 @@ type ShutterBarProps = { isReady: boolean; isCapturing: boolean; onShutterPress(
 export function ShutterBar({ isReady, isCapturing, onShutterPress }: ShutterBarProps) {
   const { showSheet } = useOverlayHost();
   const handleImport = useLibraryImport();
+
+  function handleOptionsPress() {
+    showSheet(closeSheet => <GuideOptionsSheet onClose={closeSheet} />);
+  }
+
   return (
     <Bar>
       <SideButton aria-label="Choose from library" disabled={isCapturing} onPress={handleImport}>
@@ -33,11 +38,7 @@ export function ShutterBar({ isReady, isCapturing, onShutterPress }: ShutterBarP
       >
         <Shutter>{isCapturing && <ActivityIndicator color={colors.onPrimary} />}</Shutter>
       </ShutterRing>
-      <SideButton
-        aria-label="Guide options"
-        disabled={isCapturing}
-        onPress={() => showSheet(closeSheet => <GuideOptionsSheet onClose={closeSheet} />)}
-      >
+      <SideButton aria-label="Guide options" disabled={isCapturing} onPress={handleOptionsPress}>
         <SlidersHorizontal color={colors.text} />
         <Text variant="caption">Options</Text>
       </SideButton>
