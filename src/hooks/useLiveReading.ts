@@ -47,7 +47,10 @@ export function useLiveReading(isActive: boolean, mode: MeasureMode) {
     capture.handleSamples(samples);
   });
 
-  /** The held reading, or the next stable one. Null when there is none; the user is told why, unless they canceled. */
+  /**
+   * Resolves to the held reading or the next stable one. On null the user has been told why,
+   * unless they canceled.
+   */
   async function captureReading(): Promise<CapturedReading | null> {
     const upVector = store.getState().heldUpVector ?? (await capture.captureUpVector());
     if (!upVector) {

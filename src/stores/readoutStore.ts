@@ -11,7 +11,7 @@ import {
   type Readout,
   type ReadoutOptions,
 } from '@/domain/measurement/readout';
-import { computeMeanUpVector, isReadingStable } from '@/domain/measurement/samples';
+import { computeMeanUpVector, hasFullWindow, isReadingStable } from '@/domain/measurement/samples';
 import type { Vector3 } from '@/types/geometry';
 import type { Offset } from '@/types/reading';
 import type { SensorSample } from '@/types/sensor';
@@ -33,12 +33,14 @@ export type ReadoutState = {
 
 export type ReadoutStore = StoreApi<ReadoutState>;
 
-/** The loss or gain of an OK or of the signal does not wait for the next refresh. */
-function isUrgentChange(displayed: Readout, next: Readout): boolean {
+/**
+ * A change of signal does not wait for the next refresh, and nor does a moving phone's gain or
+ * loss of an OK. At rest that does wait, or noise at the threshold would make the badge flicker.
+ */
+function isUrgentChange(displayed: Readout, next: Readout, isStable: boolean): boolean {
+  const hasOkChanged = isReadoutOk(displayed) !== isReadoutOk(next);
   return (
-    isReadoutOk(displayed) !== isReadoutOk(next) ||
-    displayed.status === 'noSignal' ||
-    next.status === 'noSignal'
+    (hasOkChanged && !isStable) || displayed.status === 'noSignal' || next.status === 'noSignal'
   );
 }
 
@@ -72,20 +74,23 @@ export function createReadoutStore(initialOptions: ReadoutOptions): ReadoutStore
       showPose,
 
       applySamples(samples) {
-        liveUpVector = computeMeanUpVector(samples);
+        // The first reading waits for a whole window, since one sample is too noisy to judge.
+        const hasSignal = liveUpVector !== null || hasFullWindow(samples);
+        liveUpVector = hasSignal ? computeMeanUpVector(samples) : null;
         sampleTimeMs = samples.at(-1)?.t ?? sampleTimeMs;
         const { readout: displayed, heldUpVector } = get();
         if (heldUpVector) {
           return;
         }
         const next = computeReadout(liveUpVector, options, displayed);
+        const isStable = isReadingStable(samples);
         const isRefreshDue =
           Math.abs(sampleTimeMs - refreshTimeMs) >= READOUT_INTERVAL_MS ||
-          isUrgentChange(displayed, next);
+          isUrgentChange(displayed, next, isStable);
         if (isRefreshDue) {
           refreshTimeMs = sampleTimeMs;
         }
-        publishState(liveUpVector, isRefreshDue ? next : displayed, isReadingStable(samples));
+        publishState(liveUpVector, isRefreshDue ? next : displayed, isStable);
       },
 
       applyOptions(nextOptions) {

@@ -9,7 +9,7 @@ const HANDHELD_POSE = createFlatPose(0, 30);
 let phone;
 
 async function holdPose(upVector) {
-  await phone.streamPose(upVector, 100);
+  await phone.streamPose(upVector, 300);
   await pressControl('Hold');
   await phone.streamPose(upVector, 300);
   await phone.streamPose(HANDHELD_POSE, 300);
@@ -74,7 +74,7 @@ test.each([
 
 test('a change of face applies to the held digits and badge', async () => {
   await pressControl('Angle');
-  await phone.streamPose(createUprightPose(2, 0.3), 100);
+  await phone.streamPose(createUprightPose(2, 0.3));
   await pressControl('Back');
   await holdPose(createUprightPose(2, 0.3));
   expectReading('89.7°', 'OK');

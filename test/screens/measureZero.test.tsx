@@ -13,7 +13,7 @@ import { pressControl } from '../support/renderApp';
 let phone;
 
 async function zeroOnSurface(xDeg) {
-  await phone.streamPose(createFlatPose(xDeg), 100);
+  await phone.streamPose(createFlatPose(xDeg));
   await pressControl('Zero');
   await phone.streamPose(createFlatPose(xDeg));
 }

@@ -2,13 +2,13 @@ import { createReadoutStore } from '@/stores/readoutStore';
 
 import { createFlatPose } from '../../dev/poses';
 import { buildReadoutOptions } from '../support/readouts';
-import { createSample } from '../support/samples';
+import { createSamples } from '../support/samples';
 
 let store;
 
-/** Applies a buffer of one sample, so that the average is exactly `xDeg`. */
+/** Applies a full buffer of one pose that ends at `timeMs`. */
 function applyTilt(xDeg, timeMs) {
-  store.getState().applySamples([createSample(createFlatPose(xDeg), timeMs)]);
+  store.getState().applySamples(createSamples(createFlatPose(xDeg), timeMs - 380, timeMs + 20));
   return store.getState();
 }
 
@@ -29,10 +29,28 @@ test('the tilt follows every sample', () => {
   expect(applyTilt(2.03, 20).tilt.xDeg).toBeCloseTo(2.03);
 });
 
-test('an OK is withdrawn without waiting for the refresh', () => {
-  applyTilt(0.3, 0);
+test('there is no reading until the samples span a whole window', () => {
+  store.getState().applySamples(createSamples(createFlatPose(), 0, 200));
 
-  expect(applyTilt(1.2, 20).readout.result).toMatchObject({ xDeg: 1.2, judgment: 'NG' });
+  expect(store.getState().readout.status).toBe('noSignal');
+});
+
+test('a moving phone loses its OK without waiting for the refresh', () => {
+  applyTilt(0, 0);
+  store
+    .getState()
+    .applySamples([
+      ...createSamples(createFlatPose(), -360, 20),
+      ...createSamples(createFlatPose(12), 20, 40),
+    ]);
+
+  expect(store.getState().readout.result).toMatchObject({ xDeg: 1.2, judgment: 'NG' });
+});
+
+test('noise across the threshold does not change the badge between refreshes', () => {
+  applyTilt(0.5, 0);
+
+  expect(applyTilt(0.6, 20).readout.result.judgment).toBe('OK');
 });
 
 test('the digits keep refreshing after the clock is set back', () => {

@@ -32,7 +32,12 @@ export function PlacementStatus({ liveReading, readout, invitation }: PlacementS
   if (readout.status !== 'ready') {
     const { title } = BLOCKED_HINTS[readout.status];
     return (
-      <StatusStrip placement={placement} title={title} detail={holdWarning} isWarning>
+      <StatusStrip
+        placement={placement}
+        title={title}
+        detail={holdWarning}
+        isWarning={readout.status !== 'noSignal'}
+      >
         {faceControl}
       </StatusStrip>
     );

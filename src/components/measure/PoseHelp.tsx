@@ -54,9 +54,8 @@ export function PoseHelp({ status, onSelectFace, onUseAngleMode }: PoseHelpProps
 }
 
 const Container = styled(Column)`
-  flex: 1;
   align-items: center;
-  justify-content: center;
+  padding-top: ${spacing.md}px;
 `;
 
 const FaceCard = styled(Touchable)`

@@ -68,18 +68,16 @@ export function ReadingValue({ readout, digitScale }: ReadingValueProps) {
       >
         {formatReadoutValue(readout)}
       </Text>
-      <DetailRow $gap="lg">
-        {readout.status === 'ready' && (
-          <>
-            <BadgeSlot>
-              <JudgmentBadge testID="judgment-badge" judgment={readout.result.judgment} isLarge />
-            </BadgeSlot>
-            <Fill>
-              <SlopeValue readout={readout} />
-            </Fill>
-          </>
-        )}
-      </DetailRow>
+      {readout.status === 'ready' && (
+        <DetailRow $gap="lg">
+          <BadgeSlot>
+            <JudgmentBadge testID="judgment-badge" judgment={readout.result.judgment} isLarge />
+          </BadgeSlot>
+          <Fill>
+            <SlopeValue readout={readout} />
+          </Fill>
+        </DetailRow>
+      )}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function StatusStrip({
         {placement ? (
           <PlacementPicture placement={placement} size={PICTURE_SIZE} />
         ) : (
-          <Rotate3d size={28} color={colors.warning} />
+          <Rotate3d size={28} color={isWarning ? colors.warning : colors.textSecondary} />
         )}
       </PictureSlot>
       <Fill accessible aria-live="polite">

@@ -17,7 +17,10 @@ function hasLeftOkRange(readout: Readout): boolean {
   return judgment !== 'OK';
 }
 
-/** Returns a function that is true once when a reading settles on OK, and not again until it has clearly left. */
+/**
+ * Returns a function that is true once when a reading settles on OK, and not again until the
+ * reading has clearly left the accepted range.
+ */
 export function createOkDetector(): (readout: Readout, isStable: boolean) => boolean {
   let hasReportedOk = false;
   return (readout, isStable) => {

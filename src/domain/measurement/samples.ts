@@ -57,6 +57,12 @@ function computeWindowMean(
   return normalizeVector(windowSamples.reduce(addVectors, { x: 0, y: 0, z: 0 }));
 }
 
+/** True once a buffer from `appendSample` spans a whole averaging window. */
+export function hasFullWindow(samples: SensorSample[]): boolean {
+  const newestTimeMs = samples.at(-1)?.t ?? 0;
+  return samples.some(({ t }) => t <= newestTimeMs - AVERAGE_WINDOW_MS);
+}
+
 /** The unit mean of the 200 ms up to the newest sample. `samples` are oldest first. */
 export function computeMeanUpVector(samples: SensorSample[]): Vector3 | null {
   return computeWindowMean(samples, 0);
