@@ -96,7 +96,7 @@ test('quick save disappears at local midnight', async () => {
 
 test('quick save opens the sheet when the clock has been set to another day', async () => {
   jest.setSystemTime(new Date(2026, 4, 13, 8));
-  await phone.streamPose(LEVEL, 100);
+  await phone.streamPose(LEVEL);
   await pressControl(QUICK_SAVE_LABEL);
   await phone.streamPose(LEVEL);
 

@@ -1,4 +1,3 @@
-import Zap from 'lucide-react-native/icons/zap';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
@@ -72,7 +71,6 @@ export function MeasureActions({ liveReading, isActive }: MeasureActionsProps) {
       {latestReading ? (
         <Button
           label={`${actions.hasSaveFailed ? 'Retry save' : 'Save'} to ${formatDestination(latestReading)}`}
-          icon={Zap}
           onPress={() => actions.handleQuickSave(latestReading)}
           isBusy={runningAction === 'quickSave'}
           disabled={isDisabled('quickSave')}
