@@ -3,12 +3,7 @@ import { createPhotoImage, createProjection } from '../../../dev/room/projection
 import { createAimedView } from '../../../dev/room/views';
 import { openTab, selectOption, tapButton } from './phone';
 
-export {
-  FIXTURE_OFFSET,
-  OPENING_HEIGHT_MM,
-  OPENING_WIDTH_MM,
-  POST_LEAN_DEG,
-} from '../../../dev/room/landmarks';
+export { FIXTURE_OFFSET, OPENING_HEIGHT_MM, OPENING_WIDTH_MM } from '../../../dev/room/landmarks';
 
 /** Spans more than the two averaging windows that the app keeps. */
 const SETTLING_SAMPLE_COUNT = 25;
