@@ -2,9 +2,10 @@ import {
   Canvas,
   FilterMode,
   Group,
-  Image,
+  ImageShader,
   MipmapMode,
   Picture,
+  Rect as SkiaRect,
   type SkImage,
 } from '@shopify/react-native-skia';
 import { useCallback, useMemo } from 'react';
@@ -42,7 +43,17 @@ export function EditorCanvas({ store, image, photoRect, viewport }: EditorCanvas
   const transforms = useMagnifierTransforms(store, photoRect, viewport);
   return (
     <Canvas style={StyleSheet.absoluteFill}>
-      <Image image={image} fit="fill" sampling={SAMPLING} {...photoRect} />
+      {/* A shader, because `Image` ignores the mipmap mode and would alias fine edges. */}
+      <SkiaRect {...photoRect}>
+        <ImageShader
+          image={image}
+          fit="fill"
+          rect={photoRect}
+          tx="clamp"
+          ty="clamp"
+          sampling={SAMPLING}
+        />
+      </SkiaRect>
       <Group transform={[{ translateX: photoRect.x }, { translateY: photoRect.y }]}>
         <Picture picture={overlay} />
       </Group>

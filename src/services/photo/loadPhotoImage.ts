@@ -16,6 +16,12 @@ import type { PixelSize } from '@/types/geometry';
 import { drawScaledImage, getImageSize, renderImage } from './renderImage';
 
 const READ_TIMEOUT_MS = 10_000;
+const PIXEL_INFO = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Premul,
+};
 
 export type LoadedPhoto = {
   /** Upright, opaque and at the size of the flattened PNG. */
@@ -36,14 +42,10 @@ function readData(uri: string): Promise<SkData> {
   });
 }
 
-function isFirstPixelTransparent(canvas: SkCanvas): boolean {
-  const pixel = canvas.readPixels(0, 0, {
-    width: 1,
-    height: 1,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
-  });
-  return pixel?.[3] === 0;
+function hasTransparentCorner(canvas: SkCanvas, { widthPx, heightPx }: PixelSize): boolean {
+  return [0, widthPx - 1].some(x =>
+    [0, heightPx - 1].some(y => canvas.readPixels(x, y, PIXEL_INFO)?.[3] === 0),
+  );
 }
 
 /**
@@ -62,10 +64,10 @@ export async function loadPhotoImage(uri: string): Promise<LoadedPhoto> {
     const size = limitSize(originalSize, MAX_RENDERED_PHOTO_SIZE_PX);
     const image = renderImage(size, canvas => {
       drawScaledImage(canvas, original, size);
-      // Native Skia decodes on the first draw, and draws nothing when the pixel data is invalid.
+      // Skia reports no error for truncated or invalid pixel data; it leaves those rows undrawn.
       if (
         original.getImageInfo().alphaType === AlphaType.Opaque &&
-        isFirstPixelTransparent(canvas)
+        hasTransparentCorner(canvas, size)
       ) {
         throw new Error(`the pixel data of ${uri} could not be decoded`);
       }

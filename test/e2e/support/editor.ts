@@ -24,13 +24,19 @@ export function createGrayPng(width = 600, height = 800) {
   return { name: 'gray.png', mimeType: 'image/png', buffer: PNG.sync.write(png) };
 }
 
-/** `file` is a path or a Playwright file payload. */
-export async function importPhoto(page, file = createGrayPng()) {
+/** Returns the file chooser that stands in for the photo library. */
+export async function openLibrary(page) {
   await openTab(page, 'Photo');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tapButton(page, 'Choose from library'),
   ]);
+  return chooser;
+}
+
+/** `file` is a path or a Playwright file payload. */
+export async function importPhoto(page, file = createGrayPng()) {
+  const chooser = await openLibrary(page);
   await chooser.setFiles(file);
 }
 
