@@ -63,3 +63,12 @@ test.each([
   expect(buildLayers(markup, photo)).toEqual([]);
   expect(listSaveWarnings(markup.guide, photo)).toEqual([expect.stringContaining('unfinished')]);
 });
+
+test.each([
+  ['below the rectangle', '0.2,0.2 0.8,0.2 0.8,0.7 0.2,0.7 0.4,0.3', 0.805],
+  ['beside the marker when the rectangle fills the photo', '0,0 1,0 1,1 0,1 0.4,0.9', 0.795],
+])('the label of a marker is %s', (_name, pointsText, expectedY) => {
+  const findCenter = buildFindCenter(parsePoints(pointsText), { widthMm: 1820 });
+
+  expect(buildLayers(buildMarkup({ findCenter }), photo).at(-1).y).toBeCloseTo(expectedY, 3);
+});

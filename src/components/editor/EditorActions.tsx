@@ -31,6 +31,10 @@ export function EditorActions({ store }: { store: EditorStore }) {
     activeTool !== 'centerLine' && markup.guide[activeTool] ? activeTool : null,
   );
 
+  function handleEditColor() {
+    showSheet(closeSheet => <ColorSheet store={store} onClose={closeSheet} />);
+  }
+
   async function handleClear() {
     if (clearableTool === null) {
       return;
@@ -53,11 +57,7 @@ export function EditorActions({ store }: { store: EditorStore }) {
         disabled={clearableTool === null}
         onPress={handleClear}
       />
-      <IconButton
-        label="Colour"
-        icon={Palette}
-        onPress={() => showSheet(closeSheet => <ColorSheet store={store} onClose={closeSheet} />)}
-      />
+      <IconButton label="Colour" icon={Palette} onPress={handleEditColor} />
     </>
   );
 }

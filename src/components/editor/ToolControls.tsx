@@ -30,20 +30,19 @@ export function CenterLineControls({ store, guide: { hasCenterLine } }: ToolCont
 
 export function FindCenterControls({ store }: ToolControlsProps) {
   const { showSheet } = useOverlayHost();
+
+  function handleEditSize() {
+    showSheet(closeSheet => <RealSizeSheet store={store} onClose={closeSheet} />);
+  }
+
+  function handleEditDivisions() {
+    showSheet(closeSheet => <DivisionsSheet store={store} onClose={closeSheet} />);
+  }
+
   return (
     <>
-      <Chip
-        label="Size"
-        onPress={() =>
-          showSheet(closeSheet => <RealSizeSheet store={store} onClose={closeSheet} />)
-        }
-      />
-      <Chip
-        label="Divide"
-        onPress={() =>
-          showSheet(closeSheet => <DivisionsSheet store={store} onClose={closeSheet} />)
-        }
-      />
+      <Chip label="Size" onPress={handleEditSize} />
+      <Chip label="Divide" onPress={handleEditDivisions} />
       <NudgeButtons store={store} />
     </>
   );

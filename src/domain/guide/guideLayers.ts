@@ -29,13 +29,16 @@ function createCross({ x, y }: Point, size: PixelSize): Shape[] {
   }));
 }
 
-/** Above or below `anchor`: on the side away from `subject`, unless that side has no room. */
-function createLabel(text: string, anchor: Point, subject: Point, size: PixelSize): Shape {
-  const gapPx = LABEL_OFFSET_RATIO * Math.min(size.widthPx, size.heightPx);
-  const offsetPx = anchor.y < subject.y ? -gapPx : gapPx;
-  const outerEdgePx = anchor.y + (LABEL_EXTENT_RATIO / LABEL_OFFSET_RATIO) * offsetPx;
-  const hasRoom = outerEdgePx >= 0 && outerEdgePx <= size.heightPx;
-  return { text, center: { x: anchor.x, y: anchor.y + (hasRoom ? offsetPx : -offsetPx) } };
+/** Below all of `subject` when there is room; otherwise beside `anchor`, toward the middle. */
+function createLabel(text: string, anchor: Point, subject: Point[], size: PixelSize): Shape {
+  const shortSidePx = Math.min(size.widthPx, size.heightPx);
+  const gapPx = LABEL_OFFSET_RATIO * shortSidePx;
+  const bottomPx = Math.max(anchor.y, ...subject.map(point => point.y));
+  if (bottomPx + LABEL_EXTENT_RATIO * shortSidePx <= size.heightPx) {
+    return { text, center: { x: anchor.x, y: bottomPx + gapPx } };
+  }
+  const offsetPx = anchor.y < size.heightPx / 2 ? gapPx : -gapPx;
+  return { text, center: { x: anchor.x, y: anchor.y + offsetPx } };
 }
 
 /** Through the photo's center from edge to edge, `angleDeg` clockwise from the top. */
@@ -85,8 +88,7 @@ function listFindCenterShapes({ findCenter: state }: GuideState, photo: PhotoGeo
     return grid;
   }
   const { marker } = result;
-  const center = mapPointToPhoto(result.corners, { x: 0.5, y: 0.5 });
-  const label = createLabel(formatMarkerReading(marker), marker.pixel, center, photo);
+  const label = createLabel(formatMarkerReading(marker), marker.pixel, result.corners, photo);
   return [...grid, ...createCross(marker.pixel, photo), label];
 }
 
@@ -99,8 +101,7 @@ function listCheckPlumbShapes({ checkPlumb: state }: GuideState, photo: PhotoGeo
   const end = convertToPixels(state.handles.end, photo);
   const readingLines = formatPlumbReading(reading).replace(', ', ',\n');
   const text = `${JUDGMENT_LABELS[reading.result.judgment]} · ${readingLines}`;
-  const [top, bottom] = start.y < end.y ? [start, end] : [end, start];
-  return [{ start, end }, createLabel(text, bottom, top, photo)];
+  return [{ start, end }, createLabel(text, end, [start, end], photo)];
 }
 
 /** Every layer of a photo in drawing order: guide lines, guide labels, then annotations. */
