@@ -19,6 +19,7 @@ type ReversalState =
 const EQUAL_TILTS_DIALOG: DialogOptions = {
   title: 'Did you turn the phone?',
   message: 'Both readings are the same. Without the half turn, the calibration would be wrong.',
+  isDestructive: false,
   confirmLabel: 'Yes, I turned it',
   cancelLabel: 'Not yet',
 };

@@ -34,7 +34,7 @@ export function Button({
         <Pill $background={background}>
           {isBusy && <ActivityIndicator color={colors[foreground]} />}
           {Icon && !isBusy && <Icon size={sizes.icon} color={colors[foreground]} />}
-          <Text variant="heading" color={foreground} numberOfLines={1}>
+          <Text variant="heading" color={foreground} numberOfLines={1} ellipsizeMode="middle">
             {label}
           </Text>
         </Pill>

@@ -16,6 +16,7 @@ export function Dialog({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isDestructive = true,
   onAnswer,
 }: DialogProps) {
   const handleCancel = () => onAnswer(false);
@@ -29,7 +30,11 @@ export function Dialog({
         </Text>
         <Text color="textSecondary">{message}</Text>
         <Column>
-          <Button label={confirmLabel} variant="danger" onPress={() => onAnswer(true)} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
           <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
         </Column>
       </Panel>

@@ -7,6 +7,8 @@ export type DialogOptions = {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** True unless stated: the confirm button is then red. */
+  isDestructive?: boolean;
 };
 
 export type Overlay = {
