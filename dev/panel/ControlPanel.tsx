@@ -1,4 +1,7 @@
 import { CameraSection } from './CameraSection';
+import { MicrophoneSection } from './MicrophoneSection';
+import { ScanSection } from './ScanSection';
+import { ShareSection } from './ShareSection';
 import { SystemSection } from './SystemSection';
 import { TiltSection } from './TiltSection';
 
@@ -7,6 +10,9 @@ export function ControlPanel() {
     <>
       <TiltSection />
       <CameraSection />
+      <MicrophoneSection />
+      <ScanSection />
+      <ShareSection />
       <SystemSection />
     </>
   );

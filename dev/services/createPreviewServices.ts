@@ -2,13 +2,18 @@ import { createRecordStore } from '@/database/createRecordStore';
 import type { Services } from '@/types/services';
 
 import { addToCounter } from '../simulation';
+import { audio } from './audio';
 import { openBrowserDatabase } from './browserDatabase';
 import { openBrowserFileStore } from './browserFileStore';
 import { camera } from './camera';
 import { loadCanvasFonts } from './canvasFonts';
+import { datePicker } from './datePicker';
 import { imagePicker } from './imagePicker';
+import { pdfRenderer } from './pdfRenderer';
 import { permissions } from './permissions';
+import { qrScanner } from './qrScanner';
 import { sensorSource } from './sensorSource';
+import { shareSheet } from './shareSheet';
 
 export async function createPreviewServices(): Promise<Services> {
   const [database, fileStore, canvasFonts] = await Promise.all([
@@ -22,6 +27,11 @@ export async function createPreviewServices(): Promise<Services> {
     sensorSource,
     camera,
     imagePicker,
+    audio,
+    datePicker,
+    pdfRenderer,
+    shareSheet,
+    qrScanner,
     permissions,
     canvasFonts,
     haptics: { triggerVibration: () => addToCounter('vibrationCount', 1) },

@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Camera from 'lucide-react-native/icons/camera';
 import Gauge from 'lucide-react-native/icons/gauge';
 import HardHat from 'lucide-react-native/icons/hard-hat';
@@ -9,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconComponent } from '@/components/common/iconTypes';
+import { CalcScreen } from '@/screens/calc/CalcScreen';
 import { MeasureScreen } from '@/screens/measure/MeasureScreen';
 import { PhotoScreen } from '@/screens/photo/PhotoScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -48,6 +50,7 @@ export function TabNavigator({ initialTab }: { initialTab: keyof TabRoutes }) {
     >
       <Tab.Screen name="Measure" component={MeasureScreen} options={createTabOptions(Gauge)} />
       <Tab.Screen name="Photo" component={PhotoScreen} options={createTabOptions(Camera)} />
+      <Tab.Screen name="Calc" component={CalcScreen} options={createTabOptions(Calculator)} />
       <Tab.Screen name="Sites" component={SitesScreen} options={createTabOptions(HardHat)} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={createTabOptions(Settings)} />
     </Tab.Navigator>

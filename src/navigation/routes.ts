@@ -7,6 +7,7 @@ import type { UprightFace } from '@/types/reading';
 export type TabRoutes = {
   Measure: undefined;
   Photo: undefined;
+  Calc: undefined;
   Sites: undefined;
   Settings: undefined;
 };
@@ -23,6 +24,15 @@ export type StackRoutes = {
   PhotoViewer: { photoId: string };
   SiteDetail: { siteId: string };
   MeasurementDetail: { measurementId: string };
+  History: { query?: string } | undefined;
+  Tags: undefined;
+  Templates: undefined;
+  TemplateEditor: { templateId?: string } | undefined;
+  TemplatePicker: { siteId: string };
+  ChecklistRun: { checklistId: string };
+  ExportPdf: { siteId: string };
+  ShareQr: { siteId: string };
+  Scan: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

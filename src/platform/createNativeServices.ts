@@ -1,14 +1,19 @@
 import { createRecordStore } from '@/database/createRecordStore';
 import type { Services } from '@/types/services';
 
+import { audio } from './audio';
 import { camera } from './camera';
 import { canvasFonts } from './canvasFonts';
+import { datePicker } from './datePicker';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
+import { pdfRenderer } from './pdfRenderer';
 import { permissions } from './permissions';
+import { qrScanner } from './qrScanner';
 import { sensorSource } from './sensorSource';
+import { shareSheet } from './shareSheet';
 import { sqlDatabase } from './sqlDatabase';
 
 export function createNativeServices(): Services {
@@ -18,6 +23,11 @@ export function createNativeServices(): Services {
     sensorSource,
     camera,
     imagePicker,
+    audio,
+    datePicker,
+    pdfRenderer,
+    shareSheet,
+    qrScanner,
     permissions,
     haptics,
     keepAwake,

@@ -1,9 +1,12 @@
 import type { CalibrationStore } from './calibration';
+import type { ChecklistStore } from './checklist';
+import type { ImportStore } from './importedSite';
 import type { MeasurementStore } from './measurement';
 import type { PhotoStore } from './photo';
 import type { SettingsStore } from './settings';
 import type { SiteStore } from './site';
 import type { TagStore } from './tag';
+import type { TemplateStore } from './template';
 
 export interface MaintenanceStore {
   /** Migrates the database. Must resolve before any other method is called. */
@@ -19,5 +22,8 @@ export type RecordStore = MaintenanceStore &
   TagStore &
   MeasurementStore &
   PhotoStore &
+  TemplateStore &
+  ChecklistStore &
+  ImportStore &
   CalibrationStore &
   SettingsStore;

@@ -1,9 +1,14 @@
 import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
+import type { Audio } from './audio';
 import type { Camera } from './camera';
+import type { DatePicker } from './datePicker';
 import type { FileStore } from './fileStore';
+import type { PdfRenderer } from './pdfRenderer';
+import type { QrScanner } from './qrScanner';
 import type { RecordStore } from './recordStore';
 import type { SensorSource } from './sensor';
+import type { ShareSheet } from './shareSheet';
 
 export interface ImagePicker {
   /** Resolves to the URI of a temporary copy, or to null when the user cancels. */
@@ -39,6 +44,11 @@ export type Services = {
   sensorSource: SensorSource;
   camera: Camera;
   imagePicker: ImagePicker;
+  audio: Audio;
+  datePicker: DatePicker;
+  pdfRenderer: PdfRenderer;
+  shareSheet: ShareSheet;
+  qrScanner: QrScanner;
   permissions: Permissions;
   haptics: Haptics;
   keepAwake: KeepAwake;

@@ -1,0 +1,3 @@
+export function MicrophoneSection() {
+  return null;
+}

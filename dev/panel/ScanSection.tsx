@@ -1,0 +1,3 @@
+export function ScanSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Audio } from '@/types/audio';
+
+export const audio: Audio = {};

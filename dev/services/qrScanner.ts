@@ -1,0 +1,3 @@
+import type { QrScanner } from '@/types/qrScanner';
+
+export const qrScanner: QrScanner = {};

@@ -1,0 +1,3 @@
+import type { ShareSheet } from '@/types/shareSheet';
+
+export const shareSheet: ShareSheet = {};

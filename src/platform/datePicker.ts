@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/types/datePicker';
+
+export const datePicker: DatePicker = {};

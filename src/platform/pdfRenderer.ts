@@ -1,0 +1,3 @@
+import type { PdfRenderer } from '@/types/pdfRenderer';
+
+export const pdfRenderer: PdfRenderer = {};

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common/Screen';
+
+export function ShareQrScreen() {
+  return <Screen title="Share QR">{null}</Screen>;
+}
