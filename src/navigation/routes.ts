@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CapturePose } from '@/types/photo';
+import type { NewPhotoSource } from '@/types/photo';
 import type { UprightFace } from '@/types/reading';
 
 export type TabRoutes = {
@@ -12,9 +12,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type PhotoEditorSource =
-  | { type: 'saved'; photoId: string }
-  | { type: 'new'; temporaryUri: string; capturePose: CapturePose | null; hasCenterLine: boolean };
+export type PhotoEditorSource = { type: 'saved'; photoId: string } | NewPhotoSource;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
