@@ -1,3 +1,7 @@
 import type { PdfRenderer } from '@/types/pdfRenderer';
 
-export const pdfRenderer: PdfRenderer = {};
+const exportUris: string[] = [];
+
+export const pdfRenderer: PdfRenderer = {
+  deleteExports: async () => exportUris.splice(0).forEach(uri => URL.revokeObjectURL(uri)),
+};

@@ -1,1 +1,4 @@
-export interface PdfRenderer {}
+export interface PdfRenderer {
+  /** Deletes every exported PDF. Resolves also when there is none. */
+  deleteExports(): Promise<void>;
+}

@@ -1,3 +1,3 @@
 export function createFakePdfRenderer() {
-  return {};
+  return { deleteExports: jest.fn(async () => {}) };
 }
