@@ -1,0 +1,90 @@
+import styled from 'styled-components/native';
+
+import type { IconComponent } from '@/components/common/iconTypes';
+import { Column, Fill, Row } from '@/components/common/layout';
+import { Text } from '@/components/common/Text';
+import { Touchable, type TouchableProps } from '@/components/common/Touchable';
+import { formatDuration } from '@/domain/records/formatDuration';
+import { colors, radii, spacing, type ColorName } from '@/theme';
+
+type VoiceBarProps = TouchableProps & {
+  label: string;
+  icon: IconComponent;
+  color?: ColorName;
+  /** Shows the elapsed time and the progress track when defined. */
+  elapsedMs?: number;
+  durationMs?: number;
+};
+
+/** The full-width button that records, plays or stops a voice memo. */
+export function VoiceBar({
+  label,
+  icon: Icon,
+  color = 'primary',
+  elapsedMs,
+  durationMs,
+  ...props
+}: VoiceBarProps) {
+  const timeText = [elapsedMs, durationMs]
+    .filter(timeMs => timeMs !== undefined)
+    .map(formatDuration)
+    .join(' / ');
+  const elapsedRatio = elapsedMs && durationMs ? Math.min(elapsedMs / durationMs, 1) : 0;
+  return (
+    <Bar aria-label={label} {...props}>
+      <Disc $color={color}>
+        <Icon size={18} color={colors.onPrimary} />
+      </Disc>
+      <Content $gap="xs">
+        <Row>
+          <Fill>
+            <Text variant="label">{label}</Text>
+          </Fill>
+          <Text variant="label" color="textSecondary" isTabular>
+            {timeText}
+          </Text>
+        </Row>
+        {elapsedMs !== undefined && (
+          <Track>
+            <Progress $color={color} style={{ width: `${elapsedRatio * 100}%` }} />
+          </Track>
+        )}
+      </Content>
+    </Bar>
+  );
+}
+
+const Bar = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  padding: 6px ${spacing.xl}px 6px 6px;
+  border-width: 1px;
+  border-color: ${colors.border};
+  border-radius: ${radii.pill}px;
+  background-color: ${colors.surfaceMuted};
+`;
+
+const Disc = styled.View<{ $color: ColorName }>`
+  width: 40px;
+  height: 40px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ $color }) => colors[$color]};
+`;
+
+const Content = styled(Column)`
+  flex: 1;
+`;
+
+const Track = styled.View`
+  overflow: hidden;
+  border-radius: ${radii.pill}px;
+  background-color: ${colors.border};
+`;
+
+const Progress = styled.View<{ $color: ColorName }>`
+  height: 4px;
+  background-color: ${({ $color }) => colors[$color]};
+`;
