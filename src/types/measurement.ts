@@ -1,3 +1,4 @@
+import type { DateRange } from './dateRange';
 import type { Judgment, Offset, OffsetMethod, Placement } from './reading';
 import type { SiteChoice } from './site';
 
@@ -62,7 +63,16 @@ export type NewMeasurement = MeasurementNotes & {
   audioPath?: string;
 };
 
-export type MeasurementFilter = { siteId?: string; photoId?: string };
+/** A measurement must meet every condition that is given. */
+export type MeasurementFilter = {
+  siteId?: string;
+  photoId?: string;
+  /** Each word must occur in the site name, in a tag or in the memo. */
+  query?: string;
+  kind?: MeasurementKind;
+  judgment?: Judgment;
+  dateRange?: DateRange;
+};
 
 export type PageRequest = { offset: number; limit: number };
 

@@ -1,3 +1,11 @@
+/** Copies a measurement's tag keys into its row, which spares a search one join per row. */
+function buildTagKeysUpdate(link: 'NEW' | 'OLD'): string {
+  return `UPDATE measurement SET tag_keys = (
+      SELECT coalesce(group_concat(label_key, ' '), '')
+      FROM measurement_tag JOIN tag ON tag.id = tag_id WHERE measurement_id = measurement.id
+    ) WHERE id = ${link}.measurement_id`;
+}
+
 // Limits are literals here: a released migration must not change when a constant does.
 export const CREATE_SCHEMA = [
   `CREATE TABLE site (
@@ -41,6 +49,7 @@ export const CREATE_SCHEMA = [
     kind TEXT NOT NULL CHECK (kind IN ('angle', 'level', 'calc')),
     judgment TEXT NOT NULL CHECK (judgment IN ('OK', 'NG', 'NONE')),
     memo_key TEXT NOT NULL,
+    tag_keys TEXT NOT NULL DEFAULT '',
     memo TEXT NOT NULL CHECK (length(memo) <= 500),
     value_deg REAL,
     x_deg REAL,
@@ -67,7 +76,9 @@ export const CREATE_SCHEMA = [
     CHECK (kind = 'calc' OR is_imported OR (threshold_deg IS NOT NULL AND placement IS NOT NULL)),
     CHECK (placement IS NULL OR (offset_x_deg + offset_y_deg + offset_angle_deg) IS NOT NULL)
   ) STRICT`,
-  'CREATE INDEX measurement_by_time ON measurement (created_at, sequence_number)',
+  // Covers every searched column, so that a search reads only the table rows that it returns.
+  `CREATE INDEX measurement_by_time
+    ON measurement (created_at, sequence_number, kind, judgment, memo_key, tag_keys, site_id)`,
   'CREATE INDEX measurement_by_site ON measurement (site_id, created_at, sequence_number)',
   'CREATE INDEX measurement_by_photo ON measurement (photo_id) WHERE photo_id IS NOT NULL',
   'CREATE INDEX measurement_by_audio ON measurement (audio_path) WHERE audio_path IS NOT NULL',
@@ -78,6 +89,10 @@ export const CREATE_SCHEMA = [
     PRIMARY KEY (measurement_id, tag_id)
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX measurement_tag_by_tag ON measurement_tag (tag_id)',
+  `CREATE TRIGGER measurement_tag_inserted AFTER INSERT ON measurement_tag
+    BEGIN ${buildTagKeysUpdate('NEW')}; END`,
+  `CREATE TRIGGER measurement_tag_deleted AFTER DELETE ON measurement_tag
+    BEGIN ${buildTagKeysUpdate('OLD')}; END`,
 
   `CREATE TABLE calibration (
     placement TEXT NOT NULL CHECK (placement IN (

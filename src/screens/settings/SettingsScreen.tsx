@@ -2,6 +2,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { CalibrationSection } from '@/components/settings/CalibrationSection';
 import { MeasuringSection } from '@/components/settings/MeasuringSection';
+import { RecordsSection } from '@/components/settings/RecordsSection';
 
 export function SettingsScreen() {
   return (
@@ -9,6 +10,7 @@ export function SettingsScreen() {
       <ScrollContent>
         <MeasuringSection />
         <CalibrationSection />
+        <RecordsSection />
       </ScrollContent>
     </Screen>
   );

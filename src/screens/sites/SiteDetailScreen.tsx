@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Fill, Row } from '@/components/common/layout';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { PhotoGrid } from '@/components/photo/PhotoGrid';
@@ -26,12 +27,29 @@ export function SiteDetailScreen({ navigation, route }: RouteProps<'SiteDetail'>
     <Screen
       title={siteQuery.data?.name ?? 'Site'}
       footer={
-        <SegmentedControl
-          label="Records"
-          options={SECTIONS}
-          value={section}
-          onChange={setSection}
-        />
+        <>
+          <Row>
+            <Fill>
+              <Button
+                label="Export PDF"
+                onPress={() => navigation.navigate('ExportPdf', { siteId })}
+              />
+            </Fill>
+            <Fill>
+              <Button
+                label="Share QR"
+                variant="secondary"
+                onPress={() => navigation.navigate('ShareQr', { siteId })}
+              />
+            </Fill>
+          </Row>{' '}
+          <SegmentedControl
+            label="Records"
+            options={SECTIONS}
+            value={section}
+            onChange={setSection}
+          />
+        </>
       }
     >
       {section === 'measurements' && (

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
 import { LIST_CONTENT_STYLE } from '@/components/common/layout';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -13,6 +15,7 @@ import { SiteRow } from '@/components/sites/SiteRow';
 import { useSites } from '@/hooks/useSites';
 
 export function SitesScreen() {
+  const navigation = useNavigation();
   const sitesQuery = useSites();
   const { showSheet } = useOverlayHost();
   const handleCreate = () => showSheet(closeSheet => <SiteFormSheet onClose={closeSheet} />);
@@ -20,6 +23,7 @@ export function SitesScreen() {
   return (
     <Screen
       title="Sites"
+      actions={<Chip label="Scan" onPress={() => navigation.navigate('Scan')} />}
       footer={<Button label="Create site" icon={Plus} onPress={handleCreate} />}
     >
       <QueryContent query={sitesQuery}>

@@ -1,3 +1,0 @@
-import type { DatePicker } from '@/types/datePicker';
-
-export const datePicker: DatePicker = {};
