@@ -2,13 +2,20 @@ import type { Services } from '@/types/services';
 
 import { pressBackButton } from './rendererShims';
 import { storeDatabaseFile } from './services/browserDatabase';
-import { setCameraView, setSwitches, setUpVector, useSimulation } from './simulation';
+import {
+  setCameraView,
+  setQrCodeText,
+  setSwitches,
+  setUpVector,
+  useSimulation,
+} from './simulation';
 
 function createDevControls(services: Services) {
   return {
     services,
     setUpVector,
     setCameraView,
+    setQrCodeText,
     setSwitches,
     pressBackButton,
     storeDatabaseFile,

@@ -24,7 +24,12 @@ type CameraView = RoomView & {
   cameraSkewDeg: number;
 };
 
-type Simulation = Switches & CameraView & DeviceActivity;
+type ScannerView = {
+  /** The text of the QR code in front of the camera, or null when there is none. */
+  qrCodeText: string | null;
+};
+
+type Simulation = Switches & CameraView & ScannerView & DeviceActivity;
 
 type DeviceActivity = {
   isCameraActive: boolean;
@@ -44,6 +49,7 @@ export const useSimulation = create<Simulation>()(
       ...DEFAULT_SWITCHES,
       ...FLOOR_VIEW,
       cameraSkewDeg: 0,
+      qrCodeText: null,
       isCameraActive: false,
       isTorchOn: false,
       cameraZoom: 1,
@@ -69,6 +75,10 @@ export function setUpVector(upVector: Vector3): void {
 
 export function setCameraView(view: Partial<CameraView>): void {
   useSimulation.setState(view);
+}
+
+export function setQrCodeText(qrCodeText: string | null): void {
+  useSimulation.setState({ qrCodeText });
 }
 
 export function setSwitches(switches: Partial<Switches>): void {

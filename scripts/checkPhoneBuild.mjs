@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { checkAutolinking } from './phoneBuild/autolinking.mjs';
+import { checkBarcodeScanner } from './phoneBuild/barcodeScanner.mjs';
 import { checkCodegen } from './phoneBuild/codegen.mjs';
 import { checkReleaseBundle } from './phoneBuild/releaseBundle.mjs';
 
@@ -12,7 +13,8 @@ for (const platform of ['android', 'ios']) {
   try {
     const packageNames = checkAutolinking(platform);
     checkCodegen(platform, packageNames, outputDirectory);
-    checkReleaseBundle(platform, outputDirectory);
+    const sourcePaths = checkReleaseBundle(platform, outputDirectory);
+    checkBarcodeScanner(platform, packageNames, sourcePaths);
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }

@@ -24,9 +24,8 @@ function listNativePackages(platform) {
 }
 
 function isLinkingDisabled(packageName, platform) {
-  const configPath = path.join(PROJECT_DIRECTORY, 'react-native.config.js');
-  const config = existsSync(configPath) ? requireFromProject(configPath) : {};
-  return config.dependencies?.[packageName]?.platforms?.[platform] === null;
+  const { dependencies } = requireFromProject('./react-native.config.js');
+  return dependencies[packageName]?.platforms[platform] === null;
 }
 
 /** Returns the names of the packages that are linked on `platform`. */

@@ -13,10 +13,14 @@ const HERMES_COMPILER_PATH = path.join(
   'hermesc',
 );
 
-function assertNoDevelopmentFiles(sourceMapPath) {
+function listSourcePaths(sourceMapPath) {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const sourcePaths = sources.map(source => path.relative(PROJECT_DIRECTORY, source));
   assert.ok(sourcePaths.includes('index.js'), 'the source map must list index.js');
+  return sourcePaths;
+}
+
+function assertNoDevelopmentFiles(sourcePaths) {
   const developmentPaths = sourcePaths.filter(sourcePath =>
     DEVELOPMENT_DIRECTORIES.includes(sourcePath.split(path.sep)[0]),
   );
@@ -30,6 +34,7 @@ function formatFileSize(filePath) {
   return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
 }
 
+/** Returns the paths of the bundled files, relative to the project directory. */
 export function checkReleaseBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
@@ -45,9 +50,11 @@ export function checkReleaseBundle(platform, outputDirectory) {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  assertNoDevelopmentFiles(sourceMapPath);
+  const sourcePaths = listSourcePaths(sourceMapPath);
+  assertNoDevelopmentFiles(sourcePaths);
   runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   console.log(
     `${platform}: the release bundle is ${formatFileSize(bytecodePath)} of Hermes bytecode, from ${formatFileSize(bundlePath)} of JavaScript`,
   );
+  return sourcePaths;
 }

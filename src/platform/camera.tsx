@@ -2,18 +2,17 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
-  getDefaultCameraDevice,
   usePhotoOutput,
   type CameraDevice,
   type CameraOrientation,
   type CameraPhotoOutput,
-  type InterruptionReason,
 } from 'react-native-vision-camera';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Camera, CameraPreviewProps, CaptureRequest } from '@/types/camera';
 import type { QuarterTurn } from '@/types/geometry';
 
+import { createFailureHandlers, useBackCamera } from './backCamera';
 import { convertPathToUri } from './filePaths';
 
 // The library names the two landscapes oppositely. With the left edge down, Android needs
@@ -62,19 +61,6 @@ function DevicePreview({
     }
   }, [device, handleReady, isReady]);
 
-  function handleError(error: Error) {
-    // CameraX cancels a zoom or torch request when a newer one arrives or the camera closes.
-    if (isActive && !error.message.includes('OperationCanceledException')) {
-      onUnavailable();
-    }
-  }
-
-  function handleInterruption(reason: InterruptionReason) {
-    if (isActive && reason !== 'video-device-not-available-in-background') {
-      onUnavailable();
-    }
-  }
-
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <CameraView
@@ -92,25 +78,13 @@ function DevicePreview({
       torchMode={isRunning && device.hasTorch ? torchMode : undefined}
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
-      onError={handleError}
-      onInterruptionStarted={handleInterruption}
+      {...createFailureHandlers(isActive, onUnavailable)}
     />
   );
 }
 
 function BackCameraPreview(props: CameraPreviewProps) {
-  const [device, setDevice] = useState<CameraDevice | null>(null);
-  const handleUnavailable = useLatestCallback(props.onUnavailable);
-
-  // On both platforms a zoom of 1 on the default device is the main wide lens.
-  // `useCameraDevice` cannot tell a missing device from one that is still loading.
-  useEffect(() => {
-    getDefaultCameraDevice('back').then(
-      result => (result ? setDevice(result) : handleUnavailable()),
-      () => handleUnavailable(),
-    );
-  }, [handleUnavailable]);
-
+  const device = useBackCamera(props.onUnavailable);
   return device && <DevicePreview {...props} device={device} />;
 }
 

@@ -1,3 +1,0 @@
-import type { QrScanner } from '@/types/qrScanner';
-
-export const qrScanner: QrScanner = {};

@@ -1,0 +1,7 @@
+module.exports = {
+  dependencies: {
+    // This package bundles ML Kit, which can upload metrics. An Android release has no INTERNET
+    // permission; iOS cannot block the upload, and decodes QR codes without the package.
+    'react-native-vision-camera-barcode-scanner': { platforms: { ios: null } },
+  },
+};
