@@ -6,7 +6,8 @@ import { setQrCodeText, useSimulation } from '../simulation';
 async function decodeQrImage(file: File): Promise<string> {
   const image = await createImageBitmap(file);
   const { width, height } = image;
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d');
   context?.drawImage(image, 0, 0);
   const code = context && jsQR(context.getImageData(0, 0, width, height).data, width, height);
   if (!code) {
