@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 import { Column, Fill, Row } from '@/components/common/layout';
 import { NumberField } from '@/components/common/NumberField';
 import { SegmentedControl, type SelectOption } from '@/components/common/SegmentedControl';
-import { parseNumber } from '@/domain/calc/parseNumber';
-import type { SlopeDraft, SlopeInputUnit } from '@/domain/calc/parseSlope';
+import { parseField } from '@/domain/calc/parseField';
+import { parseSlope, type SlopeDraft, type SlopeInputUnit } from '@/domain/calc/parseSlope';
 
 const UNIT_OPTIONS: SelectOption<SlopeInputUnit>[] = [
   { value: 'degrees', label: 'Degrees' },
@@ -22,9 +22,17 @@ type SlopeInputProps = {
   onChange(draft: SlopeDraft): void;
 };
 
+/** Assigns a ratio's `error` to its field. Without a valid rise, the run is checked by itself. */
+function getRatioErrors(draft: SlopeDraft, error: string | null) {
+  const rise = parseField(draft.riseText);
+  return rise.value
+    ? { riseError: null, runError: error }
+    : { riseError: rise.error ?? error, runError: parseSlope({ ...draft, riseText: '1' }).error };
+}
+
 /** Edits the input of `parseSlope`. A ratio has two fields, since Android's keypad has no slash. */
 export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
-  const isRiseValid = parseNumber(draft.riseText) !== null;
+  const { riseError, runError } = getRatioErrors(draft, error);
   const fieldProps = {
     value: draft.text,
     onChangeText: (text: string) => onChange({ ...draft, text }),
@@ -44,12 +52,12 @@ export function SlopeInput({ label, draft, error, onChange }: SlopeInputProps) {
               label="Rise"
               unit="/"
               value={draft.riseText}
-              error={isRiseValid ? null : error}
+              error={riseError}
               onChangeText={riseText => onChange({ ...draft, riseText })}
             />
           </RiseColumn>
           <Fill>
-            <NumberField label="Run" error={isRiseValid ? error : null} {...fieldProps} />
+            <NumberField label="Run" error={runError} {...fieldProps} />
           </Fill>
         </RatioRow>
       ) : (

@@ -1,7 +1,9 @@
 import type Fraction from 'fraction.js';
 
-import { convertToDegrees } from '@/domain/math/angles';
+import { convertToDegrees, convertToRadians } from '@/domain/math/angles';
 
+import { convertToFraction } from './convertToFraction';
+import { EMPTY_RESULT, NOT_A_NUMBER_RESULT, parseField } from './parseField';
 import { normalizeNumberText, parseFraction } from './parseNumber';
 import type { ParseResult } from './parseResult';
 import { UNIT_RUNS, VERTICAL_DEG } from './slope';
@@ -11,31 +13,61 @@ export type SlopeInputUnit = 'degrees' | 'percent' | 'sun' | 'ratio';
 /** For `ratio`, `text` is the run. The other units ignore `riseText`. */
 export type SlopeDraft = { unit: SlopeInputUnit; text: string; riseText: string };
 
-/** `tangent` is the exact rise ÷ run, or null for a slope typed in degrees. */
-export type Slope = { angleDeg: number; tangent: Fraction | null };
+export type Slope = {
+  /** The typed values. */
+  input:
+    | { unit: 'ratio'; rise: Fraction; run: Fraction }
+    | { unit: Exclude<SlopeInputUnit, 'ratio'>; value: Fraction };
+  angleDeg: number;
+  /** Rise ÷ run. It is exact unless the slope was typed in degrees. */
+  tangent: Fraction;
+};
 
 const UNIT_SUFFIX_PATTERNS = { degrees: /[°度]$/, percent: /%$/, sun: /(sun|寸)$/i };
 const WHOLE_RATIO_PATTERN = /^([^ /:]+) ?[/:] ?([^ /:]+)$/;
 
-const EMPTY_RESULT = { value: null, error: null };
-const NOT_A_NUMBER_RESULT = { value: null, error: 'Enter a number' };
 const TOO_STEEP_RESULT = { value: null, error: 'Slope too steep' };
 
 export function createSlopeDraft(degreesText: string): SlopeDraft {
   return { unit: 'degrees', text: degreesText, riseText: '1' };
 }
 
-/** "40%" gives "40" when `unit` is `percent`. Another unit's symbol remains, and fails to parse. */
+/**
+ * "40%" gives "40" when `unit` is `percent`. Another unit's symbol, or a symbol without a number,
+ * remains and fails to parse.
+ */
 export function removeUnitSuffix(text: string, unit: keyof typeof UNIT_SUFFIX_PATTERNS): string {
-  return normalizeNumberText(text).replace(UNIT_SUFFIX_PATTERNS[unit], '');
+  const normalizedText = normalizeNumberText(text);
+  return normalizedText.replace(UNIT_SUFFIX_PATTERNS[unit], '') || normalizedText;
 }
 
-function validateSlope(slope: Slope): ParseResult<Slope> {
-  return Math.abs(slope.angleDeg) < VERTICAL_DEG ? { value: slope, error: null } : TOO_STEEP_RESULT;
+/** Steep angles use their exact complement, because `Math.tan` loses precision near ±90°. */
+function computeTangent(angleDeg: Fraction): number {
+  const complementDeg = angleDeg.abs().neg().add(VERTICAL_DEG);
+  return complementDeg.lt(angleDeg.abs())
+    ? Math.sign(angleDeg.valueOf()) / computeTangent(complementDeg)
+    : Math.tan(convertToRadians(angleDeg.valueOf()));
 }
 
-function convertTangent(tangent: Fraction): ParseResult<Slope> {
-  return validateSlope({ angleDeg: convertToDegrees(Math.atan(tangent.valueOf())), tangent });
+function isTooSteep(angleDeg: number): boolean {
+  return !(Math.abs(angleDeg) < VERTICAL_DEG);
+}
+
+function convertDegrees(value: Fraction): ParseResult<Slope> {
+  const angleDeg = value.valueOf();
+  // `angleDeg` is rounded, and can fall on either side of 90° when `value` has 20 digits.
+  if (isTooSteep(angleDeg) || value.abs().gte(VERTICAL_DEG)) {
+    return TOO_STEEP_RESULT;
+  }
+  const tangent = convertToFraction(computeTangent(value));
+  return { value: { input: { unit: 'degrees', value }, angleDeg, tangent }, error: null };
+}
+
+function convertTangent(tangent: Fraction, input: Slope['input']): ParseResult<Slope> {
+  const angleDeg = convertToDegrees(Math.atan(tangent.valueOf()));
+  return isTooSteep(angleDeg)
+    ? TOO_STEEP_RESULT
+    : { value: { input, angleDeg, tangent }, error: null };
 }
 
 function parseRatio(riseText: string, runText: string): ParseResult<Slope> {
@@ -52,23 +84,21 @@ function parseRatio(riseText: string, runText: string): ParseResult<Slope> {
   if (!rise || !run) {
     return NOT_A_NUMBER_RESULT;
   }
-  return run.equals(0) ? TOO_STEEP_RESULT : convertTangent(rise.div(run));
+  return run.equals(0)
+    ? TOO_STEEP_RESULT
+    : convertTangent(rise.div(run), { unit: 'ratio', rise, run });
 }
 
 /** The result keeps the typed sign. */
 export function parseSlope({ unit, text, riseText }: SlopeDraft): ParseResult<Slope> {
-  const normalizedText = normalizeNumberText(text);
   if (unit === 'ratio') {
-    return parseRatio(normalizeNumberText(riseText), normalizedText);
+    return parseRatio(normalizeNumberText(riseText), normalizeNumberText(text));
   }
-  if (normalizedText === '') {
-    return EMPTY_RESULT;
-  }
-  const value = parseFraction(removeUnitSuffix(text, unit));
+  const { value, error } = parseField(removeUnitSuffix(text, unit));
   if (!value) {
-    return NOT_A_NUMBER_RESULT;
+    return { value: null, error };
   }
   return unit === 'degrees'
-    ? validateSlope({ angleDeg: value.valueOf(), tangent: null })
-    : convertTangent(value.div(UNIT_RUNS[unit]));
+    ? convertDegrees(value)
+    : convertTangent(value.div(UNIT_RUNS[unit]), { unit, value });
 }

@@ -1,0 +1,43 @@
+import { expectFigure, openCalculator } from './support/calc';
+import { openApp } from './support/openApp';
+import { fillField, SMALL_SCREEN } from './support/phone';
+
+const HEIGHT_ABOVE_KEYBOARD = 360;
+
+/** Waits until the element is the hit target at its top and bottom edges; fails on timeout. */
+function expectUnobscured(page, selector) {
+  return page.waitForFunction(query => {
+    const element = document.querySelector(query);
+    const { x, width, top, bottom } = element.getBoundingClientRect();
+    return [top + 2, bottom - 2].every(y =>
+      element.contains(document.elementFromPoint(x + width / 2, y)),
+    );
+  }, selector);
+}
+
+test('the result, Save, the focused field and its error stay visible above the keyboard', async () => {
+  const page = await openApp();
+  await openCalculator(page, 'Material');
+  await fillField(page, 'Area', '25');
+  await fillField(page, 'Coverage per unit', '1.62');
+  await fillField(page, 'Loss', '10');
+
+  await page.setViewportSize({ ...SMALL_SCREEN, height: HEIGHT_ABOVE_KEYBOARD });
+
+  await expectUnobscured(page, '[aria-label="Loss"]');
+  await expectUnobscured(page, '[data-testid="calc-result"]');
+  await expectUnobscured(page, '[aria-label="Save result"]');
+
+  await fillField(page, 'Loss', '60');
+  await expectUnobscured(page, '[role="alert"]');
+});
+
+test('a field takes 20 characters and no more', async () => {
+  const page = await openApp();
+  await openCalculator(page, 'Material');
+  await fillField(page, 'Coverage per unit', '1');
+
+  await page.getByRole('textbox', { name: 'Area' }).pressSequentially('9'.repeat(21));
+
+  await expectFigure(page, 'Net units', '9'.repeat(20));
+});
