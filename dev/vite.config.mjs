@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 
+import { createPrintPlugin } from './printPlugin.mjs';
+
 const resolvePath = relativePath => fileURLToPath(new URL(relativePath, import.meta.url));
 
 // The `.web` variants select the libraries' own browser builds. The app has no such file.
@@ -45,7 +47,7 @@ const external = ['react-native/Libraries/Image/AssetRegistry'];
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
   cacheDir: resolvePath('../node_modules/.vite'),
-  plugins: [createBabelPlugin()],
+  plugins: [createBabelPlugin(), createPrintPlugin()],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: {
     extensions: EXTENSIONS,
