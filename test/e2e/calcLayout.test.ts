@@ -15,20 +15,28 @@ function expectUnobscured(page, selector) {
   }, selector);
 }
 
-test('the result, Save, the focused field and its error stay visible above the keyboard', async () => {
+/** Types `lossText` into Material's last field, then shrinks the viewport as the keyboard does. */
+async function openKeyboardOnLoss(lossText) {
   const page = await openApp();
   await openCalculator(page, 'Material');
   await fillField(page, 'Area', '25');
   await fillField(page, 'Coverage per unit', '1.62');
-  await fillField(page, 'Loss', '10');
-
+  await fillField(page, 'Loss', lossText);
   await page.setViewportSize({ ...SMALL_SCREEN, height: HEIGHT_ABOVE_KEYBOARD });
+  return page;
+}
+
+test('the result, the focused field and Save stay visible above the keyboard', async () => {
+  const page = await openKeyboardOnLoss('10');
 
   await expectUnobscured(page, '[aria-label="Loss"]');
   await expectUnobscured(page, '[data-testid="calc-result"]');
   await expectUnobscured(page, '[aria-label="Save result"]');
+});
 
-  await fillField(page, 'Loss', '60');
+test('the error of the focused field stays visible above the keyboard', async () => {
+  const page = await openKeyboardOnLoss('60');
+
   await expectUnobscured(page, '[role="alert"]');
 });
 
