@@ -3,19 +3,43 @@ import type { MarkupColor } from './settings';
 
 export type GuideTool = 'centerLine' | 'findCenter' | 'checkPlumb';
 
+export type EditorTool = 'annotate' | GuideTool;
+
+export type AnnotationTool = 'select' | ShapeLayer['type'];
+
 /** Coordinates run from 0 to 1 across the upright photo. */
-type LayerBase = Point & {
-  color: MarkupColor;
+type LayerBase = Point & { color: MarkupColor };
+
+type GuideOrigin = {
   /** Set on layers generated from `GuideState`, which are rebuilt on every edit. */
   guideTool?: GuideTool;
 };
 
-export type LineLayer = LayerBase & { type: 'line'; x2: number; y2: number };
+export type LineLayer = LayerBase & GuideOrigin & { type: 'line'; x2: number; y2: number };
+
+/** The tip is at `x2`, `y2`. */
+export type ArrowLayer = LayerBase & { type: 'arrow'; x2: number; y2: number };
+
+/** `r` is the radius as a fraction of the photo's short side. */
+export type CircleLayer = LayerBase & { type: 'circle'; r: number };
+
+type TextLayer = LayerBase & GuideOrigin & { type: 'text'; text: string };
+
+/** `text` is a copy of a reading, which the user cannot edit. Its first line is the value. */
+type AngleLayer = LayerBase & { type: 'angle'; text: string };
+
+type LevelOkLayer = Point & { type: 'levelOk'; color: 'ok' };
+
+export type ShapeLayer = ArrowLayer | CircleLayer;
 
 /** `x` and `y` are the center of the label. */
-export type TextLayer = LayerBase & { type: 'text'; text: string };
+export type LabelLayer = TextLayer | AngleLayer | LevelOkLayer;
 
-export type Layer = LineLayer | TextLayer;
+export type Annotation = ShapeLayer | LabelLayer;
+
+export type GuideLayer = LineLayer | TextLayer;
+
+export type Layer = GuideLayer | Annotation;
 
 export type FindCenterHandleId = 'topLeft' | 'topRight' | 'bottomRight' | 'bottomLeft' | 'marker';
 
@@ -53,5 +77,5 @@ export type GuideState = {
 export type Markup = {
   guide: GuideState;
   /** The layers that are not generated from `guide`. */
-  annotations: Layer[];
+  annotations: Annotation[];
 };

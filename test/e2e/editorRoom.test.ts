@@ -137,7 +137,7 @@ test('a re-save adds a measurement only when the handles change the result', asy
 
 test('leaving a fresh shot asks first', async () => {
   const { page } = await photographLandmark('plumbPost');
-  await expectText(page, 'Plumb and level lines');
+  await expectText(page, 'Drag to draw an arrow');
   await tapButton(page, 'Go back');
   await tapButton(page, 'Discard');
 

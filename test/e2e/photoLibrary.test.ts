@@ -1,3 +1,4 @@
+import { addText } from './support/annotator';
 import {
   createGrayPng,
   dragHandle,
@@ -87,10 +88,12 @@ test('the photo is large and keeps its position whatever the panel shows', async
   await placeCorners(page);
   await enterRealSize(page, '1820', '2000');
   await dragHandle(page, 'Fixture marker', { x: 0.3, y: 0.4 });
-  for (const toolLabel of ['Find centre', 'Centre line', 'Check plumb']) {
+  for (const toolLabel of ['Find centre', 'Centre line', 'Check plumb', 'Mark up']) {
     await selectOption(page, toolLabel);
     expect(await getEditedPhoto(page).boundingBox()).toEqual(expectedBox);
   }
+  await addText(page, 'Gap', { x: 0.3, y: 0.3 });
+  expect(await getEditedPhoto(page).boundingBox()).toEqual(expectedBox);
 });
 
 test('a held nudge button keeps moving the selected handle', async () => {
@@ -132,5 +135,5 @@ test('after a corrupt image, another photo can be imported', async () => {
   await tapButton(page, 'Close');
 
   await importPhoto(page);
-  await expectText(page, 'Drag a handle to each corner');
+  await expectText(page, 'Drag to draw an arrow');
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createDragHandlers } from '@/components/editor/createDragHandlers';
+import { createGuideHandlers } from '@/components/editor/createGuideHandlers';
 import { NudgeButtons } from '@/components/editor/NudgeButtons';
 import { createEditorStore, getHandle } from '@/stores/editorStore';
 
@@ -23,7 +23,7 @@ function createStore(pointsText) {
 
 function dragFinger(store, touchesText) {
   const [origin, ...touches] = parsePoints(touchesText);
-  const handlers = createDragHandlers(store, PHOTO_RECT);
+  const handlers = createGuideHandlers(store, PHOTO_RECT);
   handlers.handleBegin(origin);
   touches.forEach(handlers.handleUpdate);
   handlers.handleFinalize();

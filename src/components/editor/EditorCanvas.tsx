@@ -7,57 +7,96 @@ import {
   Picture,
   Rect as SkiaRect,
   type SkImage,
+  type SkPicture,
 } from '@shopify/react-native-skia';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { Rect, Size } from '@/domain/photo/photoCoordinates';
-import { useServices } from '@/hooks/useServices';
-import { createDrawingTarget } from '@/services/photo/drawingTarget';
+import type { DrawingTarget } from '@/services/photo/drawingTarget';
 import type { EditorStore } from '@/stores/editorStore';
 
 import { Magnifier } from './Magnifier';
-import { recordMagnifiedOverlay, recordOverlay } from './recordPictures';
+import {
+  haveStaticLayersChanged,
+  recordActiveLayers,
+  recordMagnifiedLayers,
+  recordStaticLayers,
+} from './recordPictures';
 import { useMagnifierTransforms } from './useMagnifierTransforms';
 import { useSharedSelection } from './useSharedSelection';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 
-type EditorCanvasProps = { store: EditorStore; image: SkImage; photoRect: Rect; viewport: Size };
+type EditorCanvasProps = {
+  store: EditorStore;
+  image: SkImage;
+  photoRect: Rect;
+  target: DrawingTarget;
+  viewport: Size;
+};
 
-/** The pictures exclude `image`, so that one awaiting garbage collection does not retain it. */
-export function EditorCanvas({ store, image, photoRect, viewport }: EditorCanvasProps) {
-  const { canvasFonts } = useServices();
-  const target = useMemo(
-    () => createDrawingTarget(photoRect, canvasFonts),
-    [photoRect, canvasFonts],
-  );
-  const overlay = useSharedSelection(
-    store,
-    useCallback(state => recordOverlay(state, target), [target]),
-  );
-  const magnifiedOverlay = useSharedSelection(
-    store,
-    useCallback(state => recordMagnifiedOverlay(state, target), [target]),
-  );
-  const transforms = useMagnifierTransforms(store, photoRect, viewport);
+type PhotoOverlayProps = { picture: SharedValue<SkPicture>; photoRect: Rect };
+
+/** Clipped to the photo, as the flattened PNG is. */
+function PhotoOverlay({ picture, photoRect }: PhotoOverlayProps) {
   return (
-    <Canvas style={StyleSheet.absoluteFill}>
-      {/* A shader, because `Image` ignores the mipmap mode and would alias fine edges. */}
-      <SkiaRect {...photoRect}>
-        <ImageShader
-          image={image}
-          fit="fill"
-          rect={photoRect}
-          tx="clamp"
-          ty="clamp"
-          sampling={SAMPLING}
-        />
-      </SkiaRect>
+    <Group clip={photoRect}>
       <Group transform={[{ translateX: photoRect.x }, { translateY: photoRect.y }]}>
-        <Picture picture={overlay} />
+        <Picture picture={picture} />
       </Group>
-      <Magnifier image={image} photoSize={photoRect} overlay={magnifiedOverlay} {...transforms} />
-    </Canvas>
+    </Group>
   );
 }
+
+/**
+ * Two stacked canvases. A drag redraws only the upper one, which holds the layers being edited,
+ * so its cost is independent of the layer count.
+ * The pictures exclude `image`, so that one awaiting garbage collection does not retain it.
+ */
+export const EditorCanvas = memo(
+  ({ store, image, photoRect, target, viewport }: EditorCanvasProps) => {
+    const staticLayers = useSharedSelection(
+      store,
+      useCallback(state => recordStaticLayers(state, target), [target]),
+      haveStaticLayersChanged,
+    );
+    const activeLayers = useSharedSelection(
+      store,
+      useCallback(state => recordActiveLayers(state, target), [target]),
+    );
+    const magnifiedLayers = useSharedSelection(
+      store,
+      useCallback(state => recordMagnifiedLayers(state, target), [target]),
+    );
+    const transforms = useMagnifierTransforms(store, photoRect, viewport);
+    return (
+      <>
+        <Canvas style={StyleSheet.absoluteFill}>
+          {/* A shader, because `Image` ignores the mipmap mode and would alias fine edges. */}
+          <SkiaRect {...photoRect}>
+            <ImageShader
+              image={image}
+              fit="fill"
+              rect={photoRect}
+              tx="clamp"
+              ty="clamp"
+              sampling={SAMPLING}
+            />
+          </SkiaRect>
+          <PhotoOverlay picture={staticLayers} photoRect={photoRect} />
+        </Canvas>
+        <Canvas style={StyleSheet.absoluteFill}>
+          <PhotoOverlay picture={activeLayers} photoRect={photoRect} />
+          <Magnifier
+            image={image}
+            photoSize={photoRect}
+            overlay={magnifiedLayers}
+            {...transforms}
+          />
+        </Canvas>
+      </>
+    );
+  },
+);

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,12 +8,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { Fill } from '@/components/common/layout';
 import { fitPhoto, type Rect, type Size } from '@/domain/photo/photoCoordinates';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useServices } from '@/hooks/useServices';
+import { createDrawingTarget } from '@/services/photo/drawingTarget';
 import { getHandles, type EditorStore } from '@/stores/editorStore';
 import { colors } from '@/theme';
 
-import { createDragHandlers } from './createDragHandlers';
 import { EditorCanvas } from './EditorCanvas';
 import { HandleView } from './HandleView';
+import { useDragGesture } from './useDragGesture';
 
 type EditorViewportProps = { store: EditorStore; image: SkImage };
 
@@ -27,24 +29,24 @@ function HandleList({ store, photoRect }: { store: EditorStore; photoRect: Rect 
 
 function ViewportContent({ store, image, viewport }: EditorViewportProps & { viewport: Size }) {
   const photoRect = useMemo(() => fitPhoto(store.getState().geometry, viewport), [store, viewport]);
-  const dragGesture = useMemo(() => {
-    // Inline callbacks would be compiled to worklets, which copy the variables they capture.
-    const handlers = createDragHandlers(store, photoRect);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin(handlers.handleBegin)
-      .onStart(handlers.handleUpdate)
-      .onUpdate(handlers.handleUpdate)
-      .onFinalize(handlers.handleFinalize);
-  }, [store, photoRect]);
+  const { canvasFonts } = useServices();
+  const target = useMemo(
+    () => createDrawingTarget(photoRect, canvasFonts),
+    [photoRect, canvasFonts],
+  );
+  const dragGesture = useDragGesture(store, photoRect, target);
 
   const { x: left, y: top, width, height } = photoRect;
   return (
     <GestureDetector gesture={dragGesture}>
       <Fill collapsable={false}>
-        <EditorCanvas store={store} image={image} photoRect={photoRect} viewport={viewport} />
+        <EditorCanvas
+          store={store}
+          image={image}
+          photoRect={photoRect}
+          target={target}
+          viewport={viewport}
+        />
         <PhotoBounds
           accessible
           role="img"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { Chip } from '@/components/common/Chip';
 import { Screen } from '@/components/common/Screen';
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { createMarkup } from '@/domain/photo/createMarkup';
@@ -11,13 +12,15 @@ import type { LoadedPhoto } from '@/services/photo/loadPhotoImage';
 import { createEditorStore } from '@/stores/editorStore';
 import type { EditedPhoto } from '@/types/photo';
 
-import { EditorActions } from './EditorActions';
+import { AnnotationPanel } from './AnnotationPanel';
+import { ClearButton } from './ClearButton';
+import { ColorButton } from './ColorButton';
 import { EditorViewport } from './EditorViewport';
+import { GuidePanel } from './GuidePanel';
+import { HistoryButtons } from './HistoryButtons';
 import { SavePhotoSheet } from './SavePhotoSheet';
 import { ToolBar } from './ToolBar';
-import { ToolPanel } from './ToolPanel';
-
-export const EDITOR_TITLE = 'Edit photo';
+import { useLayerLimit } from './useLayerLimit';
 
 export function PhotoEditor({
   source,
@@ -32,6 +35,8 @@ export function PhotoEditor({
     const geometry = { ...originalSize, capturePose };
     return createEditorStore(createMarkup(source, guideColor), geometry, thresholdDeg);
   });
+  const activeTool = useStore(store, state => state.activeTool);
+  const checkLayerLimit = useLayerLimit(store);
   const hasChanges = useStore(store, state => state.markup !== store.getInitialState().markup);
   const releaseGuard = useDiscardGuard(source.type === 'new' || hasChanges);
 
@@ -41,6 +46,9 @@ export function PhotoEditor({
   }
 
   function handleSave() {
+    if (!checkLayerLimit('save')) {
+      return;
+    }
     const { geometry, markup } = store.getState();
     showSheet(closeSheet => (
       <SavePhotoSheet
@@ -51,11 +59,22 @@ export function PhotoEditor({
     ));
   }
 
+  const actions = (
+    <>
+      <ClearButton store={store} />
+      <ColorButton store={store} />
+      <Chip label="Save" tone="selected" onPress={handleSave} />
+    </>
+  );
   return (
-    <Screen title={EDITOR_TITLE} actions={<EditorActions store={store} />}>
+    <Screen title={<HistoryButtons store={store} />} actions={actions}>
       <EditorViewport store={store} image={image} />
-      <ToolPanel store={store} />
-      <ToolBar store={store} onSave={handleSave} />
+      {activeTool === 'annotate' ? (
+        <AnnotationPanel store={store} />
+      ) : (
+        <GuidePanel store={store} tool={activeTool} />
+      )}
+      <ToolBar store={store} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { DivisionsSheet } from './DivisionsSheet';
 import { NudgeButtons } from './NudgeButtons';
 import { RealSizeSheet } from './RealSizeSheet';
 
-export type ToolControlsProps = { store: EditorStore; guide: GuideState };
+type ToolControlsProps = { store: EditorStore; guide: GuideState };
 
 export function CenterLineControls({ store, guide: { hasCenterLine } }: ToolControlsProps) {
   const { geometry, updateGuide } = store.getState();

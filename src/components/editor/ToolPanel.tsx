@@ -1,43 +1,43 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
 
-import { Row } from '@/components/common/layout';
+import { Fill, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
-import { describeTool } from '@/domain/guide/toolStatus';
-import type { EditorStore } from '@/stores/editorStore';
+import type { ToolStatus } from '@/domain/guide/toolStatus';
 import { colors, sizes, spacing } from '@/theme';
-
-import { EDITOR_TOOLS } from './editorTools';
-import { useThrottledGuide } from './useThrottledGuide';
 
 /** Three blank lines, which reserve the status area's height at any font scale. */
 const SPACER_TEXT = ' \n \n ';
 
-/** The active tool's status and controls. Its height is constant, so that the photo never shifts. */
-export function ToolPanel({ store }: { store: EditorStore }) {
-  const activeTool = useStore(store, state => state.activeTool);
-  const guide = useThrottledGuide(store);
-  const { title, detail, isWarning } = describeTool(activeTool, guide, store.getState().geometry);
-  const { Controls } = EDITOR_TOOLS[activeTool];
+type ToolPanelProps = {
+  status: ToolStatus;
+  /** Buttons at the right of the status. */
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** A tool's status above its controls. The height is constant, so that the photo never shifts. */
+export function ToolPanel({ status, actions, children }: ToolPanelProps) {
   return (
     <Panel>
-      <View>
-        <Text aria-hidden variant="label">
-          {SPACER_TEXT}
-        </Text>
-        <ScrollView testID="tool-status" persistentScrollbar style={StyleSheet.absoluteFill}>
-          <Text aria-live="polite" variant="label" color={isWarning ? 'warning' : 'text'}>
-            {title}
+      <StatusRow $gap="xs">
+        <Fill>
+          <Text aria-hidden variant="label">
+            {SPACER_TEXT}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        </ScrollView>
-      </View>
-      <ControlRow $gap="xs">
-        <Controls store={store} guide={guide} />
-      </ControlRow>
+          <ScrollView testID="tool-status" persistentScrollbar style={StyleSheet.absoluteFill}>
+            <Text aria-live="polite" variant="label" color={status.isWarning ? 'warning' : 'text'}>
+              {status.title}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {status.detail}
+            </Text>
+          </ScrollView>
+        </Fill>
+        {actions}
+      </StatusRow>
+      <ControlRow $gap="xs">{children}</ControlRow>
     </Panel>
   );
 }
@@ -45,6 +45,11 @@ export function ToolPanel({ store }: { store: EditorStore }) {
 const Panel = styled.View`
   padding: ${spacing.sm}px ${spacing.md}px 2px;
   background-color: ${colors.surface};
+`;
+
+const StatusRow = styled(Row)`
+  min-height: ${sizes.touchTarget}px;
+  align-items: flex-start;
 `;
 
 const ControlRow = styled(Row)`

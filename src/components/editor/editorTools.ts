@@ -1,29 +1,16 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
-import type { ComponentType } from 'react';
+import PenLine from 'lucide-react-native/icons/pen-line';
 
 import type { IconComponent } from '@/components/common/iconTypes';
-import type { GuideTool } from '@/types/layer';
+import type { EditorTool } from '@/types/layer';
 
-import {
-  CenterLineControls,
-  CheckPlumbControls,
-  FindCenterControls,
-  type ToolControlsProps,
-} from './ToolControls';
+export const TOOL_ORDER: EditorTool[] = ['annotate', 'centerLine', 'findCenter', 'checkPlumb'];
 
-type ToolDefinition = {
-  label: string;
-  icon: IconComponent;
-  /** The content of the row above the tool bar. */
-  Controls: ComponentType<ToolControlsProps>;
-};
-
-export const TOOL_ORDER: GuideTool[] = ['centerLine', 'findCenter', 'checkPlumb'];
-
-export const EDITOR_TOOLS: Record<GuideTool, ToolDefinition> = {
-  centerLine: { label: 'Centre line', icon: Crosshair, Controls: CenterLineControls },
-  findCenter: { label: 'Find centre', icon: Grid2x2, Controls: FindCenterControls },
-  checkPlumb: { label: 'Check plumb', icon: MoveVertical, Controls: CheckPlumbControls },
+export const EDITOR_TOOLS: Record<EditorTool, { label: string; icon: IconComponent }> = {
+  annotate: { label: 'Mark up', icon: PenLine },
+  centerLine: { label: 'Centre line', icon: Crosshair },
+  findCenter: { label: 'Find centre', icon: Grid2x2 },
+  checkPlumb: { label: 'Check plumb', icon: MoveVertical },
 };

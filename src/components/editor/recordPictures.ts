@@ -1,14 +1,19 @@
 import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
-import type { Handle } from '@/domain/guide/guideHandles';
-import { buildLayers } from '@/domain/guide/guideLayers';
+import { computeBounds } from '@/domain/annotation/hitTest';
+import { buildGuideLayers } from '@/domain/guide/guideLayers';
 import { MAGNIFICATION } from '@/domain/photo/magnifierLayout';
+import { scalePoint, type Rect } from '@/domain/photo/photoCoordinates';
 import type { DrawingTarget } from '@/services/photo/drawingTarget';
 import { drawLayers } from '@/services/photo/drawLayers';
+import { createLayerLayout } from '@/services/photo/layoutLabel';
 import { strokeWithHalo } from '@/services/photo/strokeWithHalo';
-import { getHandles, type EditorState } from '@/stores/editorStore';
+import { getHandles, getSelection, type EditorState } from '@/stores/editorStore';
+import type { Point } from '@/types/geometry';
+import type { Layer } from '@/types/layer';
 
 const DASH_INTERVALS = [5, 5];
+const SELECTION_MARGIN = 8;
 
 /** The picture is left to the garbage collector, since the UI thread may read it at any time. */
 function recordPicture(drawContent: (canvas: SkCanvas) => void): SkPicture {
@@ -19,12 +24,8 @@ function recordPicture(drawContent: (canvas: SkCanvas) => void): SkPicture {
   return picture;
 }
 
-/** Joins `handles` in order. The outline is closed unless there are only two. */
-function drawDashedOutline(canvas: SkCanvas, handles: Handle[], target: DrawingTarget): void {
-  const points = handles.map(({ point }) => ({
-    x: point.x * target.width,
-    y: point.y * target.height,
-  }));
+/** Joins `points` in order. The outline is closed unless there are only two. */
+function drawDashedOutline(canvas: SkCanvas, points: Point[]): void {
   const dashEffect = Skia.PathEffect.MakeDash(DASH_INTERVALS, 0);
   strokeWithHalo('white', 1.5, paint => {
     paint.setPathEffect(dashEffect);
@@ -38,20 +39,65 @@ function drawDashedOutline(canvas: SkCanvas, handles: Handle[], target: DrawingT
   dashEffect.dispose();
 }
 
-/** The layers, and a dashed outline of the active tool until all of its handles are placed. */
-export function recordOverlay(state: EditorState, target: DrawingTarget): SkPicture {
+function drawSelectionOutline(canvas: SkCanvas, { x, y, width, height }: Rect): void {
+  const [left, right] = [x - SELECTION_MARGIN, x + width + SELECTION_MARGIN];
+  const [top, bottom] = [y - SELECTION_MARGIN, y + height + SELECTION_MARGIN];
+  drawDashedOutline(canvas, [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ]);
+}
+
+/** The layers that a drag can change: the guide's, or one annotation. */
+function listActiveLayers(state: EditorState): Layer[] {
+  if (state.activeTool !== 'annotate') {
+    return buildGuideLayers(state.markup.guide, state.geometry);
+  }
+  const annotation = state.draft ?? getSelection(state);
+  return annotation ? [annotation] : [];
+}
+
+/** The active layers, and a dashed outline of the selection or of handles still to be placed. */
+export function recordActiveLayers(state: EditorState, target: DrawingTarget): SkPicture {
+  const selection = getSelection(state);
   const outlineHandles = getHandles(state).filter(handle => handle.id !== 'marker');
   return recordPicture(canvas => {
-    drawLayers(canvas, buildLayers(state.markup, state.geometry), target);
+    drawLayers(canvas, listActiveLayers(state), target);
+    if (selection) {
+      const bounds = computeBounds(state.draft ?? selection, createLayerLayout(target));
+      drawSelectionOutline(canvas, bounds);
+    }
     if (outlineHandles.some(handle => !handle.isPlaced)) {
-      drawDashedOutline(canvas, outlineHandles, target);
+      const points = outlineHandles.map(({ point }) => scalePoint(point, target));
+      drawDashedOutline(canvas, points);
     }
   });
 }
 
-/** Omits labels and thins the strokes, so that the edge under a handle stays visible. */
-export function recordMagnifiedOverlay(state: EditorState, target: DrawingTarget): SkPicture {
-  const layers = buildLayers(state.markup, state.geometry).filter(layer => layer.type !== 'text');
+/** Every layer that `recordActiveLayers` omits. */
+export function recordStaticLayers(state: EditorState, target: DrawingTarget): SkPicture {
+  const { activeTool, markup, geometry, selectedIndex } = state;
+  const layers = [
+    ...(activeTool === 'annotate' ? buildGuideLayers(markup.guide, geometry) : []),
+    ...markup.annotations.filter((_, index) => index !== selectedIndex),
+  ];
+  return recordPicture(canvas => drawLayers(canvas, layers, target));
+}
+
+export function haveStaticLayersChanged(state: EditorState, previous: EditorState): boolean {
+  return (
+    state.activeTool !== previous.activeTool ||
+    state.selectedIndex !== previous.selectedIndex ||
+    state.markup.annotations !== previous.markup.annotations ||
+    (state.activeTool === 'annotate' && state.markup.guide !== previous.markup.guide)
+  );
+}
+
+/** The guide lines alone, thinned, so that the edge under a handle stays visible. */
+export function recordMagnifiedLayers(state: EditorState, target: DrawingTarget): SkPicture {
+  const layers = listActiveLayers(state).filter(layer => layer.type === 'line');
   return recordPicture(canvas =>
     drawLayers(canvas, layers, {
       ...target,

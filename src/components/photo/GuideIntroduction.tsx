@@ -13,7 +13,11 @@ const OPENING_CORNERS = [
 ];
 
 const TOOLS = [
-  { name: 'Check plumb', description: 'Sight a post or frame from across the room.' },
+  {
+    name: 'Mark up',
+    description: 'Add arrows, circles, text, a measured angle or a Level OK stamp.',
+  },
+  { name: 'Check plumb', description: 'Sight a post from across the room.' },
   {
     name: 'Find centre',
     description: 'Mark four corners to get the true centre of a wall or opening, from any angle.',
@@ -33,6 +37,14 @@ export function GuideIntroduction() {
             strokeWidth={2}
           />
           <Path d="M159 12V128M60 70H230" stroke={markupColors.yellow} strokeWidth={2} />
+          <Path
+            d="M270 24L226 56M231 41L226 56L242 56"
+            fill="none"
+            stroke={markupColors.blue}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
           {OPENING_CORNERS.map(([x, y]) => (
             <Circle key={`${x},${y}`} cx={x} cy={y} r={6} fill={colors.onPrimary} />
           ))}

@@ -2,7 +2,7 @@ import { convertToRadians } from '@/domain/math/angles';
 import { clampToPhoto, convertFromPixels, convertToPixels } from '@/domain/photo/photoCoordinates';
 import { JUDGMENT_LABELS } from '@/domain/records/formatMeasurement';
 import type { Corners, PixelSize, Point } from '@/types/geometry';
-import type { GuideState, GuideTool, Layer, Markup } from '@/types/layer';
+import type { GuideLayer, GuideState, GuideTool, Layer, Markup } from '@/types/layer';
 import type { PhotoGeometry } from '@/types/photo';
 
 import { computeCameraPose } from './cameraPose';
@@ -104,10 +104,10 @@ function listCheckPlumbShapes({ checkPlumb: state }: GuideState, photo: PhotoGeo
   return [{ start, end }, createLabel(text, end, [start, end], photo)];
 }
 
-/** Every layer of a photo in drawing order: guide lines, guide labels, then annotations. */
-export function buildLayers({ guide, annotations }: Markup, photo: PhotoGeometry): Layer[] {
+/** The guide's layers in drawing order: lines, then labels. */
+export function buildGuideLayers(guide: GuideState, photo: PhotoGeometry): GuideLayer[] {
   const convertPixel = (pixel: Point) => clampToPhoto(convertFromPixels(pixel, photo));
-  function createLayer(shape: Shape, guideTool: GuideTool): Layer {
+  function createLayer(shape: Shape, guideTool: GuideTool): GuideLayer {
     const base = { color: guide.color, guideTool };
     if ('text' in shape) {
       return { type: 'text', ...base, ...convertPixel(shape.center), text: shape.text };
@@ -123,6 +123,10 @@ export function buildLayers({ guide, annotations }: Markup, photo: PhotoGeometry
   return [
     ...guideLayers.filter(layer => layer.type === 'line'),
     ...guideLayers.filter(layer => layer.type === 'text'),
-    ...annotations,
   ];
+}
+
+/** Every layer of a photo in drawing order. */
+export function buildLayers({ guide, annotations }: Markup, photo: PhotoGeometry): Layer[] {
+  return [...buildGuideLayers(guide, photo), ...annotations];
 }

@@ -17,6 +17,11 @@ export function convertFromPixels(pixel: Point, { widthPx, heightPx }: PixelSize
   return { x: pixel.x / widthPx, y: pixel.y / heightPx };
 }
 
+/** Converts layer coordinates to those of a photo drawn at `width` by `height`. */
+export function scalePoint(point: Point, { width, height }: Size): Point {
+  return { x: point.x * width, y: point.y * height };
+}
+
 /** Converts layer coordinates to those of the viewport in which the photo occupies `photoRect`. */
 export function convertToViewport(point: Point, photoRect: Rect): Point {
   return {

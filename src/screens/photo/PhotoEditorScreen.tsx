@@ -7,12 +7,14 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { EDITOR_TITLE, PhotoEditor } from '@/components/editor/PhotoEditor';
+import { PhotoEditor } from '@/components/editor/PhotoEditor';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhoto, usePhotoImage } from '@/hooks/usePhotos';
 import { useServices } from '@/hooks/useServices';
 import type { RouteProps } from '@/navigation/routes';
 import type { EditedPhoto, NewPhotoSource } from '@/types/photo';
+
+const EDITOR_TITLE = 'Edit photo';
 
 function DecodingState({ source }: { source: EditedPhoto }) {
   useDiscardGuard(source.type === 'new');

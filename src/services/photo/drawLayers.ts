@@ -1,23 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { Layer, LineLayer } from '@/types/layer';
+import type { Layer } from '@/types/layer';
 
 import type { DrawingTarget } from './drawingTarget';
 import { drawLabel } from './drawLabel';
-import { strokeWithHalo } from './strokeWithHalo';
-
-/** In drawing units. */
-const LINE_WIDTH = 1.75;
-
-function drawLine(
-  canvas: SkCanvas,
-  layer: LineLayer,
-  { width, height, unit }: DrawingTarget,
-): void {
-  strokeWithHalo(layer.color, LINE_WIDTH * unit, paint =>
-    canvas.drawLine(layer.x * width, layer.y * height, layer.x2 * width, layer.y2 * height, paint),
-  );
-}
+import { drawArrow, drawCircle, drawLine } from './drawShapes';
 
 /**
  * The drawing routine of the screen, the magnifier and the flattened PNG.
@@ -29,9 +16,14 @@ export function drawLayers(canvas: SkCanvas, layers: Layer[], target: DrawingTar
       case 'line':
         drawLine(canvas, layer, target);
         break;
-      case 'text':
-        drawLabel(canvas, layer, target);
+      case 'arrow':
+        drawArrow(canvas, layer, target);
         break;
+      case 'circle':
+        drawCircle(canvas, layer, target);
+        break;
+      default:
+        drawLabel(canvas, layer, target);
     }
   }
 }

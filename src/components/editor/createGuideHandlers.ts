@@ -15,7 +15,7 @@ type Drag = { handle: Handle; origin: Point; hasMoved: boolean };
  * Moves a handle by the finger's displacement, so that it never jumps to the finger.
  * Each `touch` is in viewport coordinates. The handlers run on the JavaScript thread.
  */
-export function createDragHandlers(store: EditorStore, photoRect: Rect) {
+export function createGuideHandlers(store: EditorStore, photoRect: Rect) {
   const { selectHandle, setIsAdjusting, moveHandle } = store.getState();
   let drag: Drag | null = null;
 
