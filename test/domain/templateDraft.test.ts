@@ -67,10 +67,11 @@ test.each([
 
 test.each([
   ['no items', [], 'Add at least one item'],
+  ['only blank rows', ['', ' '], 'Add at least one item'],
   ['100 items', buildItemTexts(100), null],
   ['102 items', buildItemTexts(102), 'A template holds 100 items. Remove 2.'],
   ['a 200-character item', ['𠮷'.repeat(200)], null],
-  ['a 201-character item', ['a', '𠮷'.repeat(201)], 'Shorten item 2 to 200 characters'],
+  ['a 201-character item', ['a', '', '𠮷'.repeat(201)], 'Shorten item 3 to 200 characters'],
 ])('validates %s', (_description, items, expectedMessage) => {
   expect(validateTemplateItems(items)).toBe(expectedMessage);
 });

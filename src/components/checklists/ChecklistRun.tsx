@@ -24,7 +24,7 @@ export function ChecklistRun({ checklist }: { checklist: Checklist }) {
   const navigation = useNavigation();
   const { confirmAction, showError } = useOverlayHost();
   const deleteChecklist = useDeleteChecklist();
-  const { touchDelayStyle, restartTouchDelay } = useTouchDelay();
+  const { touchDelayProps, restartTouchDelay } = useTouchDelay();
   const { itemHandlers, errorMessage } = useItemHandlers(checklist.siteId, restartTouchDelay);
   useFocusEffect(restartTouchDelay);
 
@@ -49,7 +49,7 @@ export function ChecklistRun({ checklist }: { checklist: Checklist }) {
       <ProgressPanel>
         <ProgressSummary progress={computeProgress(checklist.items)} />
       </ProgressPanel>
-      <Fill style={touchDelayStyle}>
+      <Fill {...touchDelayProps}>
         <FlatList
           data={checklist.items}
           initialNumToRender={7}

@@ -25,7 +25,7 @@ export function ItemPhotoPicker({ siteId, item, onClose }: ItemPhotoPickerProps)
   const insets = useSafeAreaInsets();
   const updateItem = useUpdateChecklistItem();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { touchDelayStyle } = useTouchDelay();
+  const { touchDelayProps } = useTouchDelay();
   useBackButton(onClose);
 
   function handleSelect(photoId: string) {
@@ -52,7 +52,7 @@ export function ItemPhotoPicker({ siteId, item, onClose }: ItemPhotoPickerProps)
         </Fill>
         <IconButton label="Close" icon={X} onPress={onClose} />
       </TitleBar>
-      <Fill style={touchDelayStyle}>
+      <Fill {...touchDelayProps}>
         <PhotoGrid
           siteId={siteId}
           emptyState={

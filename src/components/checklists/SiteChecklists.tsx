@@ -19,7 +19,7 @@ export function SiteChecklists({ siteId }: { siteId: string }) {
     <Button
       label="Start checklist"
       icon={Plus}
-      variant="secondary"
+      variant={query.data?.length ? 'secondary' : 'primary'}
       onPress={() => navigation.navigate('TemplatePicker', { siteId })}
     />
   );

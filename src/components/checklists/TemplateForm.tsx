@@ -38,7 +38,7 @@ export function TemplateForm({ template }: { template: ChecklistTemplate | null 
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <TextField
             label="Template name"
-            placeholder="Frame inspection"
+            placeholder="e.g. Frame inspection"
             value={draft.name}
             error={form.nameError}
             characterLimit={MAX_LENGTH.templateName}

@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
@@ -45,7 +46,7 @@ export function TemplateFormFooter({ form }: { form: TemplateFormState }) {
   return (
     <>
       <Notice tone="error" message={submission.errorMessage} />
-      <TextField
+      <ItemField
         label={isAdding ? 'New item' : `Item ${selectedIndex + 1}`}
         placeholder="What to check"
         multiline
@@ -94,3 +95,8 @@ export function TemplateFormFooter({ form }: { form: TemplateFormState }) {
     </>
   );
 }
+
+// A taller field would push Save under the keyboard on a small phone.
+const ItemField = styled(TextField)`
+  max-height: 88px;
+`;

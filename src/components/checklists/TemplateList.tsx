@@ -12,9 +12,9 @@ import { useTouchDelay } from './useTouchDelay';
 
 export function TemplateList({ onSelect }: { onSelect(templateId: string): void }) {
   const query = useTemplates();
-  const { touchDelayStyle } = useTouchDelay();
+  const { touchDelayProps } = useTouchDelay();
   return (
-    <Fill style={touchDelayStyle}>
+    <Fill {...touchDelayProps}>
       <QueryContent query={query}>
         {templates => (
           <FlatList

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useOverlayHost } from '@/components/overlay/overlayContext';
-import { createDraft, getDraftFields, selectItem } from '@/domain/checklists/templateDraft';
+import {
+  createDraft,
+  getDraftFields,
+  listDraftItems,
+  selectItem,
+} from '@/domain/checklists/templateDraft';
 import {
   validateTemplateItems,
   validateTemplateName,
@@ -32,7 +37,7 @@ export function useTemplateForm(template: ChecklistTemplate | null) {
 
   const fields = getDraftFields(draft);
   const nameError = validateTemplateName(fields.name);
-  const itemsError = validateTemplateItems(fields.items);
+  const itemsError = validateTemplateItems(listDraftItems(draft));
   const releaseGuard = useDiscardGuard(JSON.stringify(fields) !== JSON.stringify(storedFields));
 
   function closeEditor(message: string) {

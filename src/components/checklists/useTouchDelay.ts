@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/touch';
 
 /**
- * Returns a style that blocks touches just after mounting and after `restartTouchDelay`, so that
+ * Returns view props that block touches just after mounting and after `restartTouchDelay`, so that
  * the second tap of a double tap cannot reach a control that the first tap uncovered.
  */
 export function useTouchDelay() {
@@ -21,6 +22,10 @@ export function useTouchDelay() {
     return () => clearTimeout(timerRef.current);
   }, [restartTouchDelay]);
 
-  const touchDelayStyle = { pointerEvents: isBlocked ? 'none' : 'auto' } as const;
-  return { touchDelayStyle, restartTouchDelay };
+  const touchDelayProps: ViewProps = {
+    // Otherwise each change of `pointerEvents` would reparent the native children.
+    collapsable: false,
+    style: { pointerEvents: isBlocked ? 'none' : 'auto' },
+  };
+  return { touchDelayProps, restartTouchDelay };
 }

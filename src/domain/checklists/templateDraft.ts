@@ -15,10 +15,15 @@ export function createDraft({ name, items }: TemplateFields): TemplateDraft {
   return { name, items, newItemText: '', selectedIndex: null, scrollTargetIndex: null };
 }
 
-/** The fields to store: blank items are dropped, and text not yet added is included. */
-export function getDraftFields({ name, items, newItemText }: TemplateDraft): TemplateFields {
-  const addedItems = items.filter(item => !isBlank(item)).map(item => item.trim());
-  return { name: name.trim(), items: [...addedItems, ...splitItemText(newItemText)] };
+/** Every row, blank or not, followed by the lines that are typed but not yet added. */
+export function listDraftItems({ items, newItemText }: TemplateDraft): string[] {
+  return [...items, ...splitItemText(newItemText)];
+}
+
+/** The fields to store, without blank items. */
+export function getDraftFields(draft: TemplateDraft): TemplateFields {
+  const items = listDraftItems(draft).filter(item => !isBlank(item));
+  return { name: draft.name.trim(), items: items.map(item => item.trim()) };
 }
 
 export function getFieldText({ items, selectedIndex, newItemText }: TemplateDraft): string {

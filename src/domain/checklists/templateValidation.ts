@@ -14,10 +14,11 @@ export function validateTemplateItem(item: string): string | null {
 }
 
 export function validateTemplateItems(items: string[]): string | null {
-  if (items.length === 0) {
+  const itemCount = items.filter(item => !isBlank(item)).length;
+  if (itemCount === 0) {
     return 'Add at least one item';
   }
-  const excessCount = items.length - MAX_TEMPLATE_ITEM_COUNT;
+  const excessCount = itemCount - MAX_TEMPLATE_ITEM_COUNT;
   if (excessCount > 0) {
     return `A template holds ${MAX_TEMPLATE_ITEM_COUNT} items. Remove ${excessCount}.`;
   }
