@@ -8,6 +8,8 @@ import { dependencies, version } from '../../package.json';
 import { readProjectFile, resolveProjectPath } from './support/projectFiles';
 
 const MAIN_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+/** Declared by ML Kit's Maven dependency transport-backend-cct, which is not in node_modules. */
+const MAVEN_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET'];
 const buildScript = readProjectFile('android/app/build.gradle');
 
 function readElements(xmlPath, tagName) {
@@ -32,7 +34,7 @@ function mergePermissions(buildType) {
     ...readElements(manifestPath, 'uses-permission'),
     ...readElements(manifestPath, 'uses-permission-sdk-23'),
   ]);
-  const permissions = new Set();
+  const permissions = new Set(MAVEN_PERMISSIONS);
   for (const element of elements) {
     const name = element.getAttribute('android:name').replace('android.permission.', '');
     if (element.getAttribute('tools:node') === 'remove') {
@@ -44,8 +46,18 @@ function mergePermissions(buildType) {
   return [...permissions].sort();
 }
 
-test('the release has no Internet or storage permission', () => {
+test('the release has no network or storage permission', () => {
   expect(mergePermissions('release')).toEqual(['CAMERA', 'RECORD_AUDIO', 'VIBRATE']);
+});
+
+test("the backend that uploads ML Kit's metrics is removed", () => {
+  const removedServices = readElements(MAIN_MANIFEST_PATH, 'service')
+    .filter(element => element.getAttribute('tools:node') === 'remove')
+    .map(element => element.getAttribute('android:name'));
+
+  expect(removedServices).toContain(
+    'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+  );
 });
 
 test('the debug build has the Internet permission, for Metro', () => {
