@@ -1,15 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import styled from 'styled-components/native';
 
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, WrappingRow } from '@/components/common/layout';
 import { TextField } from '@/components/common/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
-import { appendTagText, removeDuplicateLabels } from '@/domain/records/tagLabels';
+import { appendTagText } from '@/domain/records/tagLabels';
 import { filterByQuery, isSameText } from '@/domain/text/searchKey';
 import { useTags } from '@/hooks/useTags';
+import { sizes } from '@/theme';
 
+import { SuggestionRow } from './SuggestionRow';
 import type { NotesDraft } from './useNotesDraft';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -19,8 +22,9 @@ export function NotesFields({ draft }: { draft: NotesDraft }) {
   const { tagLabels, setTagLabels, tagText, setTagText, tagError } = draft;
   const { data: tags = [] } = useTags();
   const suggestedLabels = filterByQuery(tags, tagText, tag => tag.label)
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(tag => tag.label);
+    .map(tag => tag.label)
+    .filter(label => !tagLabels.some(selectedLabel => isSameText(selectedLabel, label)))
+    .slice(0, MAX_SUGGESTION_COUNT);
 
   function handleAddTag() {
     if (tagError === null) {
@@ -35,18 +39,8 @@ export function NotesFields({ draft }: { draft: NotesDraft }) {
     setTagText('');
   }
 
-  function renderTagChip(label: string) {
-    const otherLabels = tagLabels.filter(selectedLabel => !isSameText(selectedLabel, label));
-    const isSelected = otherLabels.length < tagLabels.length;
-    return (
-      <Chip
-        key={label}
-        label={label}
-        icon={isSelected ? Check : undefined}
-        isSelected={isSelected}
-        onPress={() => (isSelected ? setTagLabels(otherLabels) : handleSelectTag(label))}
-      />
-    );
+  function handleRemoveTag(label: string) {
+    setTagLabels(tagLabels.filter(selectedLabel => selectedLabel !== label));
   }
 
   return (
@@ -54,7 +48,7 @@ export function NotesFields({ draft }: { draft: NotesDraft }) {
       <Column $gap="xs">
         <TextField
           label="Tags"
-          placeholder="New tag"
+          placeholder={tags.length > 0 ? 'Find or add a tag' : 'New tag'}
           autoCapitalize="none"
           returnKeyType="done"
           value={tagText}
@@ -71,11 +65,33 @@ export function NotesFields({ draft }: { draft: NotesDraft }) {
           onChangeText={setTagText}
           onSubmitEditing={handleAddTag}
         />
-        <WrappingRow>
-          {removeDuplicateLabels([...suggestedLabels, ...tagLabels]).map(renderTagChip)}
-        </WrappingRow>
+        {suggestedLabels.length > 0 && (
+          <SuggestionRow key={tagText}>
+            {suggestedLabels.map(label => (
+              <Chip
+                key={label}
+                label={label}
+                isSelected={false}
+                onPress={() => handleSelectTag(label)}
+              />
+            ))}
+          </SuggestionRow>
+        )}
+        {tagLabels.length > 0 && (
+          <WrappingRow>
+            {tagLabels.map(label => (
+              <Chip
+                key={label}
+                label={label}
+                icon={Check}
+                isSelected
+                onPress={() => handleRemoveTag(label)}
+              />
+            ))}
+          </WrappingRow>
+        )}
       </Column>
-      <TextField
+      <MemoField
         label="Memo"
         multiline
         value={draft.memo}
@@ -85,3 +101,8 @@ export function NotesFields({ draft }: { draft: NotesDraft }) {
     </>
   );
 }
+
+/** Starts at one line and grows with its text. */
+const MemoField = styled(TextField)`
+  min-height: ${sizes.touchTarget}px;
+`;

@@ -1,44 +1,58 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
 
 import { Chip } from '@/components/common/Chip';
-import { Field } from '@/components/common/Field';
-import { Column, WrappingRow } from '@/components/common/layout';
+import { Column, Fill, Row } from '@/components/common/layout';
 import { QueryContent } from '@/components/common/QueryContent';
+import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { MAX_LENGTH } from '@/constants/limits';
 import { filterByQuery } from '@/domain/text/searchKey';
 import type { Site, SiteChoice } from '@/types/site';
 
+import { SuggestionRow } from './SuggestionRow';
 import type { SiteChoiceState } from './useSiteChoice';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-/** The most recent sites with the chosen one, or the sites that match the typed name. */
-function selectSuggestions(sites: Site[], choice: SiteChoice): Site[] {
-  if (choice.type === 'new') {
-    return filterByQuery(sites, choice.name, site => site.name).slice(0, MAX_SUGGESTION_COUNT);
-  }
-  return sites.filter((site, index) => index < MAX_SUGGESTION_COUNT || site.id === choice.id);
+/** The sites that match the typed name, or `firstSiteId` followed by the most recent sites. */
+function selectSuggestions(sites: Site[], choice: SiteChoice, firstSiteId: string | null): Site[] {
+  const candidates =
+    choice.type === 'new'
+      ? filterByQuery(sites, choice.name, site => site.name)
+      : [
+          ...sites.filter(site => site.id === firstSiteId),
+          ...sites.filter(site => site.id !== firstSiteId),
+        ];
+  return candidates.slice(0, MAX_SUGGESTION_COUNT);
 }
 
 export function SitePicker({ state }: { state: SiteChoiceState }) {
   const { sitesQuery, choice, setChoice, nameError } = state;
+  // A site found by name moves to the start of the row, where it is visible without scrolling.
+  const [firstSiteId, setFirstSiteId] = useState<string | null>(null);
+
+  function handleSelectSite(id: string) {
+    if (choice.type === 'new') {
+      setFirstSiteId(id);
+    }
+    setChoice({ type: 'existing', id });
+  }
+
   return (
     <QueryContent query={sitesQuery}>
       {sites => (
         <Column>
           {sites.length > 0 && (
-            <Field label="Site">
-              <WrappingRow role="radiogroup" aria-label="Site">
-                {selectSuggestions(sites, choice).map(({ id, name }) => (
-                  <Chip
-                    key={id}
-                    role="radio"
-                    label={name}
-                    isSelected={choice.type === 'existing' && choice.id === id}
-                    onPress={() => setChoice({ type: 'existing', id })}
-                  />
-                ))}
+            <View role="radiogroup" aria-label="Site">
+              <Row>
+                <Fill>
+                  <Text variant="label" color="textSecondary">
+                    Site
+                  </Text>
+                </Fill>
                 <Chip
                   role="radio"
                   icon={Plus}
@@ -48,8 +62,20 @@ export function SitePicker({ state }: { state: SiteChoiceState }) {
                     setChoice(choice.type === 'new' ? choice : { type: 'new', name: '' })
                   }
                 />
-              </WrappingRow>
-            </Field>
+              </Row>
+              {/* The key resets the scroll offset when the suggestions change. */}
+              <SuggestionRow key={choice.type === 'new' ? `new:${choice.name}` : 'existing'}>
+                {selectSuggestions(sites, choice, firstSiteId).map(({ id, name }) => (
+                  <SiteChip
+                    key={id}
+                    role="radio"
+                    label={name}
+                    isSelected={choice.type === 'existing' && choice.id === id}
+                    onPress={() => handleSelectSite(id)}
+                  />
+                ))}
+              </SuggestionRow>
+            </View>
           )}
           {choice.type === 'new' && (
             <TextField
@@ -67,3 +93,8 @@ export function SitePicker({ state }: { state: SiteChoiceState }) {
     </QueryContent>
   );
 }
+
+/** Narrow enough that part of the next chip shows on a 360-point screen. */
+const SiteChip = styled(Chip)`
+  max-width: 296px;
+`;
