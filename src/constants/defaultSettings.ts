@@ -11,4 +11,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isCalibrationPromptDismissed: false,
   guideColor: 'yellow',
   isGuideGridVisible: false,
+  isMicrophoneRefused: false,
 };

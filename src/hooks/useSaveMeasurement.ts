@@ -1,6 +1,11 @@
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { formatResultValue, JUDGMENT_LABELS } from '@/domain/records/formatMeasurement';
-import type { Measurement, NewMeasurement } from '@/types/measurement';
+import {
+  saveMeasurement,
+  undoMeasurement,
+  type SaveMeasurementRequest,
+} from '@/services/saveMeasurement';
+import type { Measurement } from '@/types/measurement';
 
 import { useRecordMutation } from './useRecordMutation';
 import { useServices } from './useServices';
@@ -13,18 +18,22 @@ function formatSavedMessage(measurement: Measurement): string {
 }
 
 /** Returns a function that commits a measurement and only then reports it, with Undo. */
-export function useSaveMeasurement(): (measurement: NewMeasurement) => Promise<void> {
-  const { recordStore } = useServices();
+export function useSaveMeasurement(): (request: SaveMeasurementRequest) => Promise<void> {
+  const services = useServices();
   const { showToast } = useOverlayHost();
-  const createMeasurement = useRecordMutation(recordStore.createMeasurement);
-  const undoMeasurement = useRecordMutation(recordStore.undoMeasurement);
+  const runSave = useRecordMutation((request: SaveMeasurementRequest) =>
+    saveMeasurement(services, request),
+  );
+  const runUndo = useRecordMutation((measurement: Measurement) =>
+    undoMeasurement(services, measurement),
+  );
 
-  return async newMeasurement => {
-    const measurement = await createMeasurement(newMeasurement);
+  return async request => {
+    const measurement = await runSave(request);
     showToast({
       message: formatSavedMessage(measurement),
       async onUndo() {
-        await undoMeasurement(measurement.id);
+        await runUndo(measurement);
         showToast({ message: `Removed #${measurement.sequenceNumber}` });
       },
     });

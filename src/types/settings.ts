@@ -18,6 +18,8 @@ export type Settings = {
   isCalibrationPromptDismissed: boolean;
   guideColor: MarkupColor;
   isGuideGridVisible: boolean;
+  /** Stored because a permission check on Android does not report a refusal. */
+  isMicrophoneRefused: boolean;
 };
 
 export interface SettingsStore {

@@ -5,26 +5,18 @@ import { Column, Fill, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { formatDuration } from '@/domain/records/formatDuration';
-import { colors, radii, spacing, type ColorName } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 type VoiceBarProps = TouchableProps & {
   label: string;
   icon: IconComponent;
-  color?: ColorName;
   /** Shows the elapsed time and the progress track when defined. */
   elapsedMs?: number;
   durationMs?: number;
 };
 
 /** The full-width button that records, plays or stops a voice memo. */
-export function VoiceBar({
-  label,
-  icon: Icon,
-  color = 'primary',
-  elapsedMs,
-  durationMs,
-  ...props
-}: VoiceBarProps) {
+export function VoiceBar({ label, icon: Icon, elapsedMs, durationMs, ...props }: VoiceBarProps) {
   const timeText = [elapsedMs, durationMs]
     .filter(timeMs => timeMs !== undefined)
     .map(formatDuration)
@@ -32,13 +24,15 @@ export function VoiceBar({
   const elapsedRatio = elapsedMs && durationMs ? Math.min(elapsedMs / durationMs, 1) : 0;
   return (
     <Bar aria-label={label} {...props}>
-      <Disc $color={color}>
+      <Disc>
         <Icon size={18} color={colors.onPrimary} />
       </Disc>
       <Content $gap="xs">
         <Row>
           <Fill>
-            <Text variant="label">{label}</Text>
+            <Text variant="label" numberOfLines={1}>
+              {label}
+            </Text>
           </Fill>
           <Text variant="label" color="textSecondary" isTabular>
             {timeText}
@@ -46,7 +40,7 @@ export function VoiceBar({
         </Row>
         {elapsedMs !== undefined && (
           <Track>
-            <Progress $color={color} style={{ width: `${elapsedRatio * 100}%` }} />
+            <Progress style={{ width: `${elapsedRatio * 100}%` }} />
           </Track>
         )}
       </Content>
@@ -57,21 +51,21 @@ export function VoiceBar({
 const Bar = styled(Touchable)`
   flex-direction: row;
   align-items: center;
-  gap: ${spacing.md}px;
-  padding: 6px ${spacing.xl}px 6px 6px;
+  gap: ${spacing.sm}px;
+  padding: 6px ${spacing.lg}px 6px 6px;
   border-width: 1px;
   border-color: ${colors.border};
   border-radius: ${radii.pill}px;
   background-color: ${colors.surfaceMuted};
 `;
 
-const Disc = styled.View<{ $color: ColorName }>`
+const Disc = styled.View`
   width: 40px;
   height: 40px;
   align-items: center;
   justify-content: center;
   border-radius: ${radii.pill}px;
-  background-color: ${({ $color }) => colors[$color]};
+  background-color: ${colors.primary};
 `;
 
 const Content = styled(Column)`
@@ -84,7 +78,7 @@ const Track = styled.View`
   background-color: ${colors.border};
 `;
 
-const Progress = styled.View<{ $color: ColorName }>`
+const Progress = styled.View`
   height: 4px;
-  background-color: ${({ $color }) => colors[$color]};
+  background-color: ${colors.primary};
 `;

@@ -22,7 +22,8 @@ export function VoicePlayer({ uri, durationMs, isActive }: VoicePlayerProps) {
   return (
     <Column>
       <VoiceBar
-        label={playback.isPlaying ? 'Stop playing' : 'Play voice memo'}
+        label={playback.isPlaying ? 'Stop' : 'Play'}
+        aria-label={playback.isPlaying ? 'Stop playing' : 'Play voice memo'}
         icon={playback.isPlaying ? Square : Play}
         elapsedMs={playback.isPlaying ? playback.positionMs : undefined}
         durationMs={durationMs ?? playback.durationMs}
