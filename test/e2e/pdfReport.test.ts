@@ -18,8 +18,11 @@ async function exportSite(options) {
 
 describe('a report of 300 measurements, 21 photos and two checklists', () => {
   let pdf;
+  let pdfInfo;
   let pageTexts;
+  let photoPageNumbers;
 
+  // The downloaded file is deleted with its browser context, after the first test.
   beforeAll(async () => {
     pdf = await exportSite({
       name: 'A/B: #2?',
@@ -27,12 +30,14 @@ describe('a report of 300 measurements, 21 photos and two checklists', () => {
       photoCount: 21,
       checklistNames: ['Framing', '上棟検査'],
     });
+    pdfInfo = readPdfInfo(pdf);
     pageTexts = readPageTexts(pdf);
+    photoPageNumbers = listJpegPageNumbers(pdf);
   });
 
   test('is shared as an A4 file with a safe name', () => {
     expect(pdf.fileName).toMatch(/^\d{4}-\d\d-\d\d A_B_ #2_\.pdf$/);
-    expect(readPdfInfo(pdf)).toMatch(/Page size: +59[45][.\d]* x 84[12][.\d]* pts/);
+    expect(pdfInfo).toMatch(/Page size: +59[45][.\d]* x 84[12][.\d]* pts/);
   });
 
   test('has no blank page and no page that overflows onto the next', () => {
@@ -57,10 +62,8 @@ describe('a report of 300 measurements, 21 photos and two checklists', () => {
   });
 
   test('has two photos to a page', () => {
-    const pageNumbers = listJpegPageNumbers(pdf);
-
-    expect(pageNumbers).toEqual(
-      Array.from({ length: 21 }, (_, index) => pageNumbers[0] + Math.floor(index / 2)),
+    expect(photoPageNumbers).toEqual(
+      Array.from({ length: 21 }, (_, index) => photoPageNumbers[0] + Math.floor(index / 2)),
     );
   });
 

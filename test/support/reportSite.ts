@@ -90,7 +90,9 @@ export async function seedReportSite({ recordStore, database }, options) {
       createdAt: new Date(2027, 0, 4, 9 + index).toISOString(),
     });
   });
-  await database.executeBatch(commands.flat());
+  if (measurementCount > 0) {
+    await database.executeBatch(commands.flat());
+  }
   for (const checklistName of checklistNames) {
     await seedChecklist(recordStore, siteId, checklistName, notes, photos[0]?.id ?? null);
   }

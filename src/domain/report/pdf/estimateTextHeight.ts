@@ -18,6 +18,7 @@ const LATIN_WIDTHS_EM = Array.from({ length: 0x100 }, (_, code) => {
   return /[&A-ZÀ-Þ]/.test(character) ? 0.74 : 0.58;
 });
 const EMOJI_WIDTH_EM = 1.35;
+const BOLD_WIDTH_RATIO = 1.05;
 
 function estimateWidthEm(token: string): number {
   let widthEm = 0;
@@ -47,8 +48,9 @@ function countWrappedLines(paragraph: string, lineWidthEm: number): number {
 
 /** The height of `text` wrapped at `widthPx`. An estimate, because the font is the phone's. */
 export function estimateTextHeightPx(text: string, widthPx: number, metrics = BODY_TEXT): number {
+  const lineWidthEm = widthPx / metrics.fontSizePx / (metrics.isBold ? BOLD_WIDTH_RATIO : 1);
   const lineCount = text
     .split('\n')
-    .reduce((sum, line) => sum + countWrappedLines(line, widthPx / metrics.fontSizePx), 0);
+    .reduce((sum, line) => sum + countWrappedLines(line, lineWidthEm), 0);
   return lineCount * metrics.lineHeightPx;
 }

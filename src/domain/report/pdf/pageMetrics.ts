@@ -7,11 +7,11 @@ export const PAGE_HEADER_HEIGHT_PX = 28;
 /** The height below the page header, less a tolerance of two lines. */
 export const CONTENT_HEIGHT_PX = 968;
 
-export type TextMetrics = { fontSizePx: number; lineHeightPx: number };
+export type TextMetrics = { fontSizePx: number; lineHeightPx: number; isBold?: boolean };
 
 export const BODY_TEXT: TextMetrics = { fontSizePx: 11, lineHeightPx: 15 };
-export const HEADING_TEXT: TextMetrics = { fontSizePx: 15, lineHeightPx: 20 };
-export const TITLE_TEXT: TextMetrics = { fontSizePx: 26, lineHeightPx: 40 };
+export const HEADING_TEXT: TextMetrics = { fontSizePx: 15, lineHeightPx: 20, isBold: true };
+export const TITLE_TEXT: TextMetrics = { fontSizePx: 26, lineHeightPx: 40, isBold: true };
 
 export const CELL_PADDING_PX = 4;
 export const RULE_WIDTH_PX = 1;

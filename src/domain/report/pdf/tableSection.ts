@@ -20,9 +20,10 @@ export type Row = { cells: Cell[]; details: { label: string; text: string }[] };
 
 const COLUMN_HEADER_HEIGHT_PX = BODY_TEXT.lineHeightPx + 2 * CELL_PADDING_PX + 3 * RULE_WIDTH_PX;
 
-function estimateCellHeightPx(text: string, spannedColumns: Column[]): number {
+function estimateCellHeightPx({ text, style }: Cell, spannedColumns: Column[]): number {
   const widthPx = spannedColumns.reduce((sum, column) => sum + column.widthPx, 0);
-  return estimateTextHeightPx(text, widthPx - 2 * CELL_PADDING_PX);
+  const isBold = style !== undefined && style !== 'muted';
+  return estimateTextHeightPx(text, widthPx - 2 * CELL_PADDING_PX, { ...BODY_TEXT, isBold });
 }
 
 function renderCell({ text, style, columnSpan }: Cell): Html {
@@ -34,8 +35,8 @@ function renderCell({ text, style, columnSpan }: Cell): Html {
 
 function layOutCells(cells: Cell[], columns: Column[]): Block {
   const remainingColumns = [...columns];
-  const heightsPx = cells.map(({ text, columnSpan = 1 }) =>
-    estimateCellHeightPx(text, remainingColumns.splice(0, columnSpan)),
+  const heightsPx = cells.map(cell =>
+    estimateCellHeightPx(cell, remainingColumns.splice(0, cell.columnSpan ?? 1)),
   );
   return { html: buildHtml`<tr>${cells.map(renderCell)}</tr>`, heightPx: Math.max(...heightsPx) };
 }
@@ -44,7 +45,7 @@ function layOutDetail(label: string, text: string, columns: Column[]): Block {
   const content = buildHtml`<span class="muted">${label}:</span> ${text}`;
   return {
     html: buildHtml`<tr><td></td><td colspan="${columns.length - 2}">${content}</td><td></td></tr>`,
-    heightPx: estimateCellHeightPx(`${label}: ${text}`, columns.slice(1, -1)),
+    heightPx: estimateCellHeightPx({ text: `${label}: ${text}` }, columns.slice(1, -1)),
   };
 }
 
