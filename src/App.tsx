@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, useState } from 'react';
+import { Suspense, useReducer, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LoadingState } from '@/components/common/LoadingState';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { createQueryClient } from '@/hooks/queryClient';
+import { ResetAppContext } from '@/hooks/useResetApp';
 import { ServicesContext } from '@/hooks/useServices';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { RecoveryScreen } from '@/screens/startup/RecoveryScreen';
@@ -15,8 +16,28 @@ import { StartupGate } from '@/screens/startup/StartupGate';
 import { colors } from '@/theme';
 import type { Services } from '@/types/services';
 
-export function App({ services }: { services: Services }) {
+/** Owns all in-memory state, so that remounting it equals a new launch. */
+function AppContent() {
   const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => queryClient.clear()}>
+        <Suspense fallback={<LoadingState />}>
+          <StartupGate>
+            {hasSites => (
+              <OverlayHost>
+                <AppNavigator initialTab={hasSites ? 'Measure' : 'Sites'} />
+              </OverlayHost>
+            )}
+          </StartupGate>
+        </Suspense>
+      </ErrorBoundary>
+    </QueryClientProvider>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  const [resetCount, resetApp] = useReducer(count => count + 1, 0);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -24,19 +45,9 @@ export function App({ services }: { services: Services }) {
         {/* Android draws edge to edge and, like iOS, does not resize the window for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" style={styles.root}>
           <ServicesContext value={services}>
-            <QueryClientProvider client={queryClient}>
-              <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => queryClient.clear()}>
-                <Suspense fallback={<LoadingState />}>
-                  <StartupGate>
-                    {hasSites => (
-                      <OverlayHost>
-                        <AppNavigator initialTab={hasSites ? 'Measure' : 'Sites'} />
-                      </OverlayHost>
-                    )}
-                  </StartupGate>
-                </Suspense>
-              </ErrorBoundary>
-            </QueryClientProvider>
+            <ResetAppContext value={resetApp}>
+              <AppContent key={resetCount} />
+            </ResetAppContext>
           </ServicesContext>
         </KeyboardAvoidingView>
       </SafeAreaProvider>

@@ -3,10 +3,16 @@ import type { SqlDatabase } from '@/types/sqlDatabase';
 
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
+import { SELECT_SITE_FILES } from './siteFiles';
 
 export function createMaintenanceStore(database: SqlDatabase): MaintenanceStore {
   return {
-    openDatabase: () => migrateDatabase(database, MIGRATIONS),
+    async openDatabase() {
+      // A large cascade spills its statement journal to a temporary file, and Android gives SQLite
+      // no writable temporary directory.
+      await database.executeQuery({ sql: 'PRAGMA temp_store = MEMORY' });
+      await migrateDatabase(database, MIGRATIONS);
+    },
 
     async hasSites() {
       const rows = await database.executeQuery({ sql: 'SELECT id FROM site LIMIT 1' });
@@ -15,12 +21,21 @@ export function createMaintenanceStore(database: SqlDatabase): MaintenanceStore 
 
     async listReferencedPaths() {
       const rows = await database.executeQuery<{ path: string }>({
-        sql: `SELECT original_path AS path FROM photo
-          UNION ALL SELECT rendered_path FROM photo
-          UNION ALL SELECT thumbnail_path FROM photo
-          UNION ALL SELECT audio_path FROM measurement WHERE audio_path IS NOT NULL`,
+        sql: `SELECT path FROM (${SELECT_SITE_FILES})`,
       });
       return rows.map(row => row.path);
+    },
+
+    async deleteAllRows() {
+      const tables = await database.executeQuery<{ name: string }>({
+        sql: "SELECT name FROM sqlite_schema WHERE type = 'table'",
+      });
+      await database.executeBatch(tables.map(({ name }) => ({ sql: `DELETE FROM ${name}` })));
+    },
+
+    async compactDatabase() {
+      // VACUUM cannot run in a batch's transaction.
+      await database.executeQuery({ sql: 'VACUUM' });
     },
   };
 }

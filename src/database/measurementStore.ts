@@ -1,11 +1,20 @@
 import { createId, getCurrentTime } from '@/domain/records/identity';
+import { createSearchKey } from '@/domain/text/searchKey';
 import type { MeasurementStore, PageRequest } from '@/types/measurement';
-import type { SqlDatabase } from '@/types/sqlDatabase';
+import type { SqlCommand, SqlDatabase } from '@/types/sqlDatabase';
 
-import { buildMeasurementInsert } from './measurementCommands';
+import { buildMeasurementInsert, buildTagLinks } from './measurementCommands';
 import { buildFilterCondition, type SqlCondition } from './measurementFilter';
 import { parseMeasurementRow, SELECT_MEASUREMENTS, type MeasurementRow } from './measurementRow';
 import { resolveSiteChoice } from './siteCommands';
+
+function buildActivityUpdate(measurementId: string): SqlCommand {
+  return {
+    sql: `UPDATE site SET updated_at = ?
+      WHERE id = (SELECT site_id FROM measurement WHERE measurement.id = ?)`,
+    params: [getCurrentTime(), measurementId],
+  };
+}
 
 export function createMeasurementStore(database: SqlDatabase): MeasurementStore {
   async function selectPage(condition: SqlCondition, page: PageRequest) {
@@ -45,6 +54,23 @@ export function createMeasurementStore(database: SqlDatabase): MeasurementStore 
       }
       return measurement;
     },
+
+    updateMeasurementNotes: ({ id, tagLabels, memo }) =>
+      database.executeBatch([
+        buildActivityUpdate(id),
+        {
+          sql: 'UPDATE measurement SET memo = ?, memo_key = ? WHERE id = ?',
+          params: [memo.trim(), createSearchKey(memo), id],
+        },
+        { sql: 'DELETE FROM measurement_tag WHERE measurement_id = ?', params: [id] },
+        ...buildTagLinks(id, tagLabels),
+      ]),
+
+    deleteMeasurement: id =>
+      database.executeBatch([
+        buildActivityUpdate(id),
+        { sql: 'DELETE FROM measurement WHERE id = ?', params: [id] },
+      ]),
 
     undoMeasurement: id =>
       database.executeBatch([

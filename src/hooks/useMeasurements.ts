@@ -1,15 +1,22 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
-import type { MeasurementFilter } from '@/types/measurement';
+import { deleteMeasurement } from '@/services/deleteMeasurement';
+import type { Measurement, MeasurementFilter, MeasurementStore } from '@/types/measurement';
 
-import { RECORDS_KEY } from './useRecordMutation';
+import { RECORDS_KEY, useRecordMutation } from './useRecordMutation';
 import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
 
-export function useMeasurements(filter: MeasurementFilter) {
-  const { recordStore } = useServices();
-  return useInfiniteQuery({
+export type MeasurementsQuery = ReturnType<typeof useMeasurements>;
+
+function buildListOptions(recordStore: MeasurementStore, filter: MeasurementFilter) {
+  return infiniteQueryOptions({
     queryKey: [RECORDS_KEY, 'measurements', filter],
     queryFn: ({ pageParam }) =>
       recordStore.listMeasurements(filter, { offset: pageParam, limit: PAGE_SIZE }),
@@ -17,6 +24,18 @@ export function useMeasurements(filter: MeasurementFilter) {
     getNextPageParam: (lastPage, pages) =>
       lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
     select: data => data.pages.flat(),
+  });
+}
+
+export function useMeasurements(filter: MeasurementFilter) {
+  return useInfiniteQuery(buildListOptions(useServices().recordStore, filter));
+}
+
+/** For a filter that changes as the user types: the previous results stay until the next arrive. */
+export function useMeasurementSearch(filter: MeasurementFilter): MeasurementsQuery {
+  return useInfiniteQuery({
+    ...buildListOptions(useServices().recordStore, filter),
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -35,4 +54,13 @@ export function useLatestReading(startTime: string) {
     queryKey: [RECORDS_KEY, 'latestReading', startTime],
     queryFn: () => recordStore.getLatestReading(startTime),
   });
+}
+
+export function useUpdateMeasurementNotes() {
+  return useRecordMutation(useServices().recordStore.updateMeasurementNotes);
+}
+
+export function useDeleteMeasurement() {
+  const services = useServices();
+  return useRecordMutation((measurement: Measurement) => deleteMeasurement(services, measurement));
 }

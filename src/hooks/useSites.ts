@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { deleteSite } from '@/services/deleteSite';
+
 import { RECORDS_KEY, useRecordMutation } from './useRecordMutation';
 import { useServices } from './useServices';
 
@@ -15,4 +17,13 @@ export function useSite(id: string) {
 
 export function useCreateSite() {
   return useRecordMutation(useServices().recordStore.createSite);
+}
+
+export function useUpdateSite() {
+  return useRecordMutation(useServices().recordStore.updateSite);
+}
+
+export function useDeleteSite() {
+  const services = useServices();
+  return useRecordMutation((id: string) => deleteSite(services, id));
 }

@@ -84,6 +84,10 @@ export interface MeasurementStore {
   getLatestReading(startTime: string): Promise<Measurement | null>;
   /** Resolves after the measurement, its tags and any new site are committed. */
   createMeasurement(measurement: NewMeasurement): Promise<Measurement>;
+  /** Replaces the tags and the memo, which are the only editable fields. */
+  updateMeasurementNotes(notes: MeasurementNotes & { id: string }): Promise<void>;
+  /** Deletes the row, but not its audio file. The number is never reissued. */
+  deleteMeasurement(id: string): Promise<void>;
   /** Deletes the measurement, and releases its number if no later one was issued. */
   undoMeasurement(id: string): Promise<void>;
 }

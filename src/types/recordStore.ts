@@ -14,6 +14,10 @@ export interface MaintenanceStore {
   hasSites(): Promise<boolean>;
   /** Every file path that a row refers to. */
   listReferencedPaths(): Promise<string[]>;
+  /** Empties every table, including the settings and the calibrations. */
+  deleteAllRows(): Promise<void>;
+  /** Rewrites the database file without its free pages, which still hold deleted text. */
+  compactDatabase(): Promise<void>;
 }
 
 /** Each write is one transaction, and rejects with `StorageFullError` on a full disk. */

@@ -1,107 +1,81 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { memo, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
-import { Row } from '@/components/common/layout';
-import { QueryContent } from '@/components/common/QueryContent';
-import { Text } from '@/components/common/Text';
-import { formatDayHeading } from '@/domain/records/formatTime';
-import { useMeasurements } from '@/hooks/useMeasurements';
-import { colors, radii, spacing } from '@/theme';
-import type { Measurement, MeasurementFilter } from '@/types/measurement';
+import { Column } from '@/components/common/layout';
+import { Notice } from '@/components/common/Notice';
+import type { MeasurementsQuery } from '@/hooks/useMeasurements';
+import { spacing } from '@/theme';
 
-import { MeasurementCard } from './MeasurementCard';
-
-type TimelineEntryProps = {
-  measurement: Measurement;
-  isFirstOfDay: boolean;
-  isSiteNameVisible: boolean;
-};
-
-const TimelineEntry = memo(({ isFirstOfDay, ...cardProps }: TimelineEntryProps) => (
-  <>
-    {isFirstOfDay && (
-      <DayHeading>
-        <DayMarker />
-        <Text role="heading" variant="label" color="textSecondary">
-          {formatDayHeading(cardProps.measurement.createdAt)}
-        </Text>
-      </DayHeading>
-    )}
-    <EntryBody>
-      <MeasurementCard {...cardProps} />
-    </EntryBody>
-  </>
-));
+import { TimelineEntry } from './TimelineEntry';
 
 type MeasurementTimelineProps = {
-  filter: MeasurementFilter;
-  header?: ReactElement;
+  query: MeasurementsQuery;
   emptyState: ReactElement;
+  isSiteNameVisible?: boolean;
+  /** Keyed rows above the measurements, virtualized with them. */
+  leadingRows?: ReactElement[];
+  /** The list returns to its top when this value changes. */
+  scrollResetKey?: string;
 };
 
-/** The measurements that match `filter`, newest first, grouped by day and loaded by page. */
-export function MeasurementTimeline({ filter, header, emptyState }: MeasurementTimelineProps) {
-  const query = useMeasurements(filter);
+/** The measurements of `query`, newest first, grouped by day and loaded by page. */
+export function MeasurementTimeline({
+  query,
+  emptyState,
+  isSiteNameVisible = false,
+  leadingRows = [],
+  scrollResetKey,
+}: MeasurementTimelineProps) {
+  const listRef = useRef<FlatList<ReactElement>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching) {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
       query.fetchNextPage();
     }
   }
 
+  const entries = (query.data ?? []).map((measurement, index, measurements) => {
+    const previous = measurements[index - 1];
+    return (
+      <TimelineEntry
+        key={measurement.id}
+        measurement={measurement}
+        isFirstOfDay={!previous || !isSameDay(previous.createdAt, measurement.createdAt)}
+        isSiteNameVisible={isSiteNameVisible}
+      />
+    );
+  });
+  const errorFooter = (
+    <Column>
+      <Notice tone="error" message="Could not load the measurements." />
+      <Button
+        label="Try again"
+        variant="secondary"
+        onPress={() => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
+      />
+    </Column>
+  );
   return (
-    <QueryContent query={query}>
-      {measurements => (
-        <FlatList
-          data={measurements}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          initialNumToRender={6}
-          windowSize={7}
-          ListHeaderComponent={header}
-          ListEmptyComponent={emptyState}
-          ListFooterComponent={
-            query.isFetchNextPageError ? (
-              <Button label="Load more" variant="secondary" onPress={handleEndReached} />
-            ) : null
-          }
-          onEndReached={handleEndReached}
-          renderItem={({ item, index }) => {
-            const previous = measurements[index - 1];
-            return (
-              <TimelineEntry
-                measurement={item}
-                isFirstOfDay={!previous || !isSameDay(previous.createdAt, item.createdAt)}
-                isSiteNameVisible={filter.siteId === undefined}
-              />
-            );
-          }}
-        />
-      )}
-    </QueryContent>
+    <FlatList
+      ref={listRef}
+      data={[...leadingRows, ...entries]}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      windowSize={5}
+      ListEmptyComponent={query.isSuccess ? emptyState : null}
+      ListFooterComponent={query.isError ? errorFooter : null}
+      renderItem={({ item }) => item}
+      onEndReached={handleEndReached}
+    />
   );
 }
-
-const DayHeading = styled(Row)`
-  padding: ${spacing.sm}px 0;
-`;
-
-const DayMarker = styled.View`
-  width: 10px;
-  height: 10px;
-  border-radius: ${radii.pill}px;
-  background-color: ${colors.primary};
-`;
-
-const EntryBody = styled.View`
-  margin-left: ${spacing.xs}px;
-  padding: 0 0 ${spacing.sm}px ${spacing.md}px;
-  border-left-width: 2px;
-  border-left-color: ${colors.border};
-`;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

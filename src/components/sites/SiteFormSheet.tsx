@@ -3,32 +3,40 @@ import { useState } from 'react';
 import { TextField } from '@/components/common/TextField';
 import { FormSheet } from '@/components/overlay/FormSheet';
 import { MAX_LENGTH } from '@/constants/limits';
+import { validateUniqueSiteName } from '@/domain/records/uniqueSiteName';
 import { validateSiteName } from '@/domain/records/validation';
 import { validateLength } from '@/domain/text/textLength';
-import { useCreateSite } from '@/hooks/useSites';
+import { useCreateSite, useSites, useUpdateSite } from '@/hooks/useSites';
 import { InvalidFormError } from '@/types/errors';
+import type { Site, SiteFields } from '@/types/site';
 
-export function SiteFormSheet({ onClose }: { onClose(): void }) {
-  const [name, setName] = useState('');
-  const [note, setNote] = useState('');
+const EMPTY_FIELDS: SiteFields = { name: '', note: '' };
+
+/** Edits `site`, or creates a site when it is omitted. */
+export function SiteFormSheet({ site, onClose }: { site?: Site; onClose(): void }) {
+  const initialFields = site ?? EMPTY_FIELDS;
+  const [name, setName] = useState(initialFields.name);
+  const [note, setNote] = useState(initialFields.note);
   const [isValidated, setIsValidated] = useState(false);
   const createSite = useCreateSite();
-  const nameError = validateSiteName(name);
+  const updateSite = useUpdateSite();
+  const { data: sites = [] } = useSites();
+  const nameError = validateSiteName(name) ?? validateUniqueSiteName(name, sites, site);
 
   async function handleSubmit() {
     setIsValidated(true);
     if (nameError ?? validateLength(note, MAX_LENGTH.siteNote)) {
       throw new InvalidFormError();
     }
-    await createSite({ name, note });
+    await (site ? updateSite({ id: site.id, name, note }) : createSite({ name, note }));
     onClose();
   }
 
   return (
     <FormSheet
-      title="New site"
+      title={site ? 'Edit site' : 'New site'}
       submitLabel="Save"
-      hasUnsavedChanges={name !== '' || note !== ''}
+      hasUnsavedChanges={name !== initialFields.name || note !== initialFields.note}
       onSubmit={handleSubmit}
       onClose={onClose}
     >

@@ -1,34 +1,66 @@
-import { Card } from '@/components/common/layout';
-import { PropertyList } from '@/components/common/PropertyList';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { Text } from '@/components/common/Text';
-import { ResultSummary } from '@/components/records/ResultSummary';
-import { TagList } from '@/components/records/TagList';
-import { listMeasurementProperties } from '@/domain/records/measurementProperties';
-import { useMeasurement } from '@/hooks/useMeasurements';
+import { useOverlayHost, type DialogOptions } from '@/components/overlay/overlayContext';
+import { EditNotesSheet } from '@/components/records/EditNotesSheet';
+import { MeasurementDetails } from '@/components/records/MeasurementDetails';
+import { useDeleteMeasurement, useMeasurement } from '@/hooks/useMeasurements';
 import type { RouteProps } from '@/navigation/routes';
+import type { Measurement } from '@/types/measurement';
 
-export function MeasurementDetailScreen({ route }: RouteProps<'MeasurementDetail'>) {
+function buildDeleteDialog({ sequenceNumber, audioPath, photoId }: Measurement): DialogOptions {
+  const subject = audioPath === null ? 'This record' : 'This record and its voice memo';
+  const photoNote = photoId === null ? '' : ' The linked photo is kept.';
+  return {
+    title: `Delete measurement #${sequenceNumber}?`,
+    message: `${subject} will be gone for good.${photoNote}`,
+    confirmLabel: 'Delete measurement',
+  };
+}
+
+export function MeasurementDetailScreen({ navigation, route }: RouteProps<'MeasurementDetail'>) {
   const query = useMeasurement(route.params.measurementId);
+  const measurement = query.data;
+  const deleteMeasurement = useDeleteMeasurement();
+  const { confirmAction, showSheet, showToast, showError } = useOverlayHost();
+
+  async function confirmDeletion() {
+    if (measurement && (await confirmAction(buildDeleteDialog(measurement)))) {
+      await deleteMeasurement(measurement);
+      navigation.goBack();
+      showToast({ message: `Deleted #${measurement.sequenceNumber}` });
+    }
+  }
+
+  const actions = measurement && (
+    <IconButton
+      label="Delete"
+      icon={Trash}
+      background="surfaceMuted"
+      onPress={() => confirmDeletion().catch(showError)}
+    />
+  );
+  const footer = measurement && (
+    <Button
+      label="Edit tags and memo"
+      icon={Pencil}
+      onPress={() =>
+        showSheet(closeSheet => <EditNotesSheet measurement={measurement} onClose={closeSheet} />)
+      }
+    />
+  );
   return (
-    <Screen title={query.data ? `Measurement #${query.data.sequenceNumber}` : 'Measurement'}>
+    <Screen
+      title={measurement ? `Measurement #${measurement.sequenceNumber}` : 'Measurement'}
+      actions={actions}
+      footer={footer}
+    >
       <QueryContent query={query}>
-        {measurement => (
-          <ScrollContent>
-            <Card>
-              <ResultSummary result={measurement} isLarge />
-            </Card>
-            <PropertyList properties={listMeasurementProperties(measurement)} />
-            {(measurement.tagLabels.length > 0 || measurement.memo !== '') && (
-              <Card>
-                <TagList labels={measurement.tagLabels} />
-                {measurement.memo !== '' && <Text selectable>{measurement.memo}</Text>}
-              </Card>
-            )}
-          </ScrollContent>
-        )}
+        {loadedMeasurement => <MeasurementDetails measurement={loadedMeasurement} />}
       </QueryContent>
     </Screen>
   );

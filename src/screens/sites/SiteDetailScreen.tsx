@@ -1,92 +1,103 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Gauge from 'lucide-react-native/icons/gauge';
+import FileText from 'lucide-react-native/icons/file-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import styled from 'styled-components/native';
 
+import { SiteChecklists } from '@/components/checklists/SiteChecklists';
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Fill, Row } from '@/components/common/layout';
+import { Chip } from '@/components/common/Chip';
+import { Column, Row } from '@/components/common/layout';
+import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { PhotoGrid } from '@/components/photo/PhotoGrid';
-import { MeasurementTimeline } from '@/components/records/MeasurementTimeline';
+import { useOverlayHost } from '@/components/overlay/overlayContext';
+import { SiteFormSheet } from '@/components/sites/SiteFormSheet';
+import { SiteMeasurements } from '@/components/sites/SiteMeasurements';
+import { SitePhotos } from '@/components/sites/SitePhotos';
+import { SiteSummary } from '@/components/sites/SiteSummary';
+import { useSiteDeletion } from '@/components/sites/useSiteDeletion';
 import { useSite } from '@/hooks/useSites';
-import type { RouteProps } from '@/navigation/routes';
+import type { RouteProps, TabRoutes } from '@/navigation/routes';
+import { colors, spacing } from '@/theme';
 
 const SECTIONS = [
   { value: 'measurements', label: 'Measurements' },
   { value: 'photos', label: 'Photos' },
+  { value: 'checklists', label: 'Checklists' },
 ] as const;
 
 type Section = (typeof SECTIONS)[number]['value'];
 
 export function SiteDetailScreen({ navigation, route }: RouteProps<'SiteDetail'>) {
   const { siteId } = route.params;
-  const siteQuery = useSite(siteId);
+  const query = useSite(siteId);
+  const site = query.data;
   const [section, setSection] = useState<Section>('measurements');
+  const { showSheet } = useOverlayHost();
+  const requestDeletion = useSiteDeletion(navigation.goBack);
+  const openTab = (screen: keyof TabRoutes) => navigation.popTo('Tabs', { screen });
+
+  const actions = site && (
+    <>
+      <Chip
+        label="Edit"
+        icon={Pencil}
+        onPress={() => showSheet(closeSheet => <SiteFormSheet site={site} onClose={closeSheet} />)}
+      />
+      <Chip label="Delete" icon={Trash} onPress={() => requestDeletion(site)} />
+    </>
+  );
+  const footer = site && (
+    <Row>
+      <FooterButton
+        label="Share QR"
+        icon={QrCode}
+        variant="secondary"
+        onPress={() => navigation.navigate('ShareQr', { siteId })}
+      />
+      <FooterButton
+        label="Export PDF"
+        icon={FileText}
+        onPress={() => navigation.navigate('ExportPdf', { siteId })}
+      />
+    </Row>
+  );
   return (
-    <Screen
-      title={siteQuery.data?.name ?? 'Site'}
-      footer={
-        <>
-          <Row>
-            <Fill>
-              <Button
-                label="Export PDF"
-                onPress={() => navigation.navigate('ExportPdf', { siteId })}
+    <Screen title="Site" actions={actions} footer={footer}>
+      <QueryContent query={query}>
+        {loadedSite => (
+          <>
+            <Overview>
+              <SiteSummary site={loadedSite} />
+              <SegmentedControl
+                label="Records"
+                options={SECTIONS}
+                value={section}
+                onChange={setSection}
               />
-            </Fill>
-            <Fill>
-              <Button
-                label="Share QR"
-                variant="secondary"
-                onPress={() => navigation.navigate('ShareQr', { siteId })}
-              />
-            </Fill>
-          </Row>{' '}
-          <SegmentedControl
-            label="Records"
-            options={SECTIONS}
-            value={section}
-            onChange={setSection}
-          />
-        </>
-      }
-    >
-      {section === 'measurements' && (
-        <MeasurementTimeline
-          filter={{ siteId }}
-          emptyState={
-            <EmptyState
-              icon={Gauge}
-              title="No measurements yet"
-              message="Put the phone on the work and tap Save."
-            >
-              <Button
-                label="Start measuring"
-                onPress={() => navigation.popTo('Tabs', { screen: 'Measure' })}
-              />
-            </EmptyState>
-          }
-        />
-      )}
-      {section === 'photos' && (
-        <PhotoGrid
-          siteId={siteId}
-          onSelect={photoId => navigation.navigate('PhotoViewer', { photoId })}
-          emptyState={
-            <EmptyState
-              icon={Camera}
-              title="No photos yet"
-              message="Photograph the work before and after."
-            >
-              <Button
-                label="Add a photo"
-                onPress={() => navigation.popTo('Tabs', { screen: 'Photo' })}
-              />
-            </EmptyState>
-          }
-        />
-      )}
+            </Overview>
+            {section === 'measurements' && (
+              <SiteMeasurements siteId={siteId} onAdd={() => openTab('Measure')} />
+            )}
+            {section === 'photos' && <SitePhotos siteId={siteId} onAdd={() => openTab('Photo')} />}
+            {section === 'checklists' && <SiteChecklists siteId={siteId} />}
+          </>
+        )}
+      </QueryContent>
     </Screen>
   );
 }
+
+const Overview = styled(Column)`
+  padding: ${spacing.sm}px ${spacing.lg}px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${colors.border};
+  background-color: ${colors.surface};
+`;
+
+const FooterButton = styled(Button)`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;
