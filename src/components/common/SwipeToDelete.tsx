@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
 
@@ -9,16 +9,30 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type SwipeToDeleteProps = { label: string; onDelete(): void; children: ReactNode };
+type SwipeToDeleteProps = {
+  label: string;
+  onDelete(): void;
+  /** `isOpen` is true from the start of a swipe, whose release must not count as a tap. */
+  children(isOpen: boolean): ReactNode;
+};
 
 /** A swipe to the left reveals a Delete button. Screen readers need an action on the row itself. */
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isDeleteRequestedRef = useRef(false);
   const [isOpen, setIsOpen] = useState(false);
 
   function handlePress() {
+    isDeleteRequestedRef.current = true;
     swipeableRef.current?.close();
-    onDelete();
+  }
+
+  // Deferred until now, so that the second tap of a double tap cannot land on a confirm button.
+  function handleClosed() {
+    if (isDeleteRequestedRef.current) {
+      isDeleteRequestedRef.current = false;
+      onDelete();
+    }
   }
 
   const renderDeleteButton = () => (
@@ -38,8 +52,9 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableClose={handleClosed}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
@@ -56,5 +71,4 @@ const DeleteButton = styled(Touchable)`
 const styles = StyleSheet.create({
   // Opaque, so that the button does not show through a pressed row.
   cover: { backgroundColor: colors.page },
-  inert: { pointerEvents: 'none' },
 });

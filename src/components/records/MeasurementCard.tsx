@@ -5,7 +5,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import { Card, Fill, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { formatResultValue, JUDGMENT_LABELS } from '@/domain/records/formatMeasurement';
+import {
+  formatResultSource,
+  formatResultValue,
+  JUDGMENT_LABELS,
+} from '@/domain/records/formatMeasurement';
 import { formatTimeOfDay } from '@/domain/records/formatTime';
 import { colors } from '@/theme';
 import type { Measurement } from '@/types/measurement';
@@ -13,15 +17,31 @@ import type { Measurement } from '@/types/measurement';
 import { ResultSummary } from './ResultSummary';
 import { TagList } from './TagList';
 
+/** A screen reader treats the card as one element, so the label carries its content. */
+function formatAccessibilityLabel(measurement: Measurement, isSiteNameVisible: boolean): string {
+  return [
+    `#${measurement.sequenceNumber}`,
+    formatResultValue(measurement),
+    measurement.kind !== 'calc' && JUDGMENT_LABELS[measurement.judgment],
+    formatResultSource(measurement),
+    isSiteNameVisible && measurement.siteName,
+    formatTimeOfDay(measurement.createdAt),
+    ...measurement.tagLabels,
+    measurement.memo,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 type MeasurementCardProps = { measurement: Measurement; isSiteNameVisible: boolean };
 
 export function MeasurementCard({ measurement, isSiteNameVisible }: MeasurementCardProps) {
   const navigation = useNavigation();
-  const { id, sequenceNumber, judgment, memo } = measurement;
+  const { id, sequenceNumber, memo } = measurement;
   return (
     <Touchable
       testID="measurement-row"
-      aria-label={`#${sequenceNumber}, ${formatResultValue(measurement)}, ${JUDGMENT_LABELS[judgment]}`}
+      aria-label={formatAccessibilityLabel(measurement, isSiteNameVisible)}
       onPress={() => navigation.navigate('MeasurementDetail', { measurementId: id })}
     >
       <Card>

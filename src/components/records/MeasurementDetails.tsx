@@ -32,11 +32,7 @@ export function MeasurementDetails({ measurement }: { measurement: Measurement }
           {memo !== '' && <Text selectable>{memo}</Text>}
         </Card>
       )}
-      {audioPath !== null && (
-        <Field label="Voice memo">
-          <VoicePlayback audioPath={audioPath} />
-        </Field>
-      )}
+      {audioPath !== null && <VoicePlayback audioPath={audioPath} />}
       {photoId !== null && (
         <Field label="Linked photo">
           <LinkedPhoto photoId={photoId} />

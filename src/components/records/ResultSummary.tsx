@@ -16,7 +16,7 @@ export function ResultSummary({ result, isLarge = false }: ResultSummaryProps) {
         </Fill>
         {result.kind !== 'calc' && <JudgmentBadge judgment={result.judgment} />}
       </Row>
-      <Text variant="caption" color="textSecondary">
+      <Text variant={isLarge && result.kind === 'calc' ? 'body' : 'caption'} color="textSecondary">
         {formatResultContext(result)}
       </Text>
     </Column>

@@ -12,11 +12,11 @@ export function SiteDetailsSheet({ site, onClose }: { site: Site; onClose(): voi
         {site.name}
       </Text>
       {site.note !== '' && <Text selectable>{site.note}</Text>}
+      <Text color="textSecondary">{formatRecordCounts(site)}</Text>
       <PropertyList
         properties={[
           { label: 'Created', value: formatDateTime(site.createdAt) },
           { label: 'Last activity', value: formatDateTime(site.updatedAt) },
-          { label: 'Records', value: formatRecordCounts(site) },
         ]}
       />
     </Sheet>

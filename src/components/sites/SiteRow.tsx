@@ -16,16 +16,19 @@ export const SiteRow = memo(({ site }: { site: Site }) => {
   const navigation = useNavigation();
   const requestDeletion = useSiteDeletion();
   const handleDelete = () => requestDeletion(site);
+  const handlePress = () => navigation.navigate('SiteDetail', { siteId: site.id });
   return (
     <SwipeToDelete label={`Delete ${site.name}`} onDelete={handleDelete}>
-      <ListRow
-        testID="site-row"
-        title={site.name}
-        subtitle={`${formatCount(countRecords(site), 'record')} · ${formatDateTime(site.updatedAt)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleDelete}
-        onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}
-      />
+      {isOpen => (
+        <ListRow
+          testID="site-row"
+          title={site.name}
+          subtitle={`${formatCount(countRecords(site), 'record')} · ${formatDateTime(site.updatedAt)}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleDelete}
+          onPress={isOpen ? undefined : handlePress}
+        />
+      )}
     </SwipeToDelete>
   );
 });
