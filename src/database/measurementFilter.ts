@@ -7,11 +7,7 @@ export type SqlCondition = { sql: string; params: SqlValue[] };
 
 function buildWordCondition(word: string): SqlCondition {
   const pattern = `%${word.replace(/[%_\\]/g, '\\$&')}%`;
-  return {
-    sql: `(memo_key LIKE ? ESCAPE '\\' OR tag_keys LIKE ? ESCAPE '\\'
-      OR site_id IN (SELECT id FROM site WHERE name_key LIKE ? ESCAPE '\\'))`,
-    params: [pattern, pattern, pattern],
-  };
+  return { sql: "search_key LIKE ? ESCAPE '\\'", params: [pattern] };
 }
 
 function buildOptionalCondition(sql: string, value: SqlValue = null): SqlCondition[] {

@@ -72,6 +72,7 @@ export function MeasurementTimeline({
       ListEmptyComponent={query.isSuccess ? emptyState : null}
       ListFooterComponent={query.isError ? errorFooter : null}
       renderItem={({ item }) => item}
+      onEndReachedThreshold={2}
       onEndReached={handleEndReached}
     />
   );

@@ -1,9 +1,13 @@
-/** Copies a measurement's tag keys into its row, which spares a search one join per row. */
-function buildTagKeysUpdate(link: 'NEW' | 'OLD'): string {
-  return `UPDATE measurement SET tag_keys = (
-      SELECT coalesce(group_concat(label_key, ' '), '')
-      FROM measurement_tag JOIN tag ON tag.id = tag_id WHERE measurement_id = measurement.id
-    ) WHERE id = ${link}.measurement_id`;
+/** Keeps the site name, memo and tags in `search_key`, so that a search needs no join. */
+function buildSearchKeyTrigger(name: string, event: string, rowCondition: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
+    UPDATE measurement SET search_key = concat_ws(' ',
+      (SELECT name_key FROM site WHERE site.id = site_id),
+      memo_key,
+      (SELECT group_concat(label_key, ' ') FROM measurement_tag JOIN tag ON tag.id = tag_id
+        WHERE measurement_id = measurement.id)
+    ) WHERE ${rowCondition};
+  END`;
 }
 
 // Limits are literals here: a released migration must not change when a constant does.
@@ -49,7 +53,7 @@ export const CREATE_SCHEMA = [
     kind TEXT NOT NULL CHECK (kind IN ('angle', 'level', 'calc')),
     judgment TEXT NOT NULL CHECK (judgment IN ('OK', 'NG', 'NONE')),
     memo_key TEXT NOT NULL,
-    tag_keys TEXT NOT NULL DEFAULT '',
+    search_key TEXT NOT NULL DEFAULT '',
     memo TEXT NOT NULL CHECK (length(memo) <= 500),
     value_deg REAL,
     x_deg REAL,
@@ -78,7 +82,7 @@ export const CREATE_SCHEMA = [
   ) STRICT`,
   // Covers every searched column, so that a search reads only the table rows that it returns.
   `CREATE INDEX measurement_by_time
-    ON measurement (created_at, sequence_number, kind, judgment, memo_key, tag_keys, site_id)`,
+    ON measurement (created_at, sequence_number, kind, judgment, search_key)`,
   'CREATE INDEX measurement_by_site ON measurement (site_id, created_at, sequence_number)',
   'CREATE INDEX measurement_by_photo ON measurement (photo_id) WHERE photo_id IS NOT NULL',
   'CREATE INDEX measurement_by_audio ON measurement (audio_path) WHERE audio_path IS NOT NULL',
@@ -89,10 +93,12 @@ export const CREATE_SCHEMA = [
     PRIMARY KEY (measurement_id, tag_id)
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX measurement_tag_by_tag ON measurement_tag (tag_id)',
-  `CREATE TRIGGER measurement_tag_inserted AFTER INSERT ON measurement_tag
-    BEGIN ${buildTagKeysUpdate('NEW')}; END`,
-  `CREATE TRIGGER measurement_tag_deleted AFTER DELETE ON measurement_tag
-    BEGIN ${buildTagKeysUpdate('OLD')}; END`,
+
+  buildSearchKeyTrigger('measurement_inserted', 'INSERT ON measurement', 'id = NEW.id'),
+  buildSearchKeyTrigger('memo_updated', 'UPDATE OF memo_key ON measurement', 'id = NEW.id'),
+  buildSearchKeyTrigger('site_renamed', 'UPDATE OF name_key ON site', 'site_id = NEW.id'),
+  buildSearchKeyTrigger('tag_linked', 'INSERT ON measurement_tag', 'id = NEW.measurement_id'),
+  buildSearchKeyTrigger('tag_unlinked', 'DELETE ON measurement_tag', 'id = OLD.measurement_id'),
 
   `CREATE TABLE calibration (
     placement TEXT NOT NULL CHECK (placement IN (
