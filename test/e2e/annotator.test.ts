@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 
-import { hasColorAt, measureColor, YELLOW } from '../support/pixels';
+import { hasColorAt, measureColor, OK_GREEN, YELLOW } from '../support/pixels';
 import { buildAngleResult, buildNewMeasurement } from '../support/records';
 import {
   addAngleLabel,
@@ -29,6 +29,7 @@ import { openApp } from './support/openApp';
 import {
   callStore,
   expectText,
+  fillField,
   openTab,
   restartApp,
   setSwitches,
@@ -38,7 +39,6 @@ import {
 const RED = [255, 59, 48];
 const BLUE = [46, 168, 255];
 const WHITE = [255, 255, 255];
-const OK_GREEN = [4, 120, 87];
 
 const TAIL = { x: 0.1, y: 0.15 };
 const MIDPOINT = { x: 0.25, y: 0.15 };
@@ -144,7 +144,7 @@ test('a saved photo reopens with its layers editable, on an unchanged original',
 
   await dragOnPhoto(page, { x: 0.5, y: 0.8 }, { x: 0.7, y: 0.6 });
   await tapButton(page, 'Edit text');
-  await page.getByRole('textbox', { name: 'Text' }).fill('隙間 3 mm');
+  await fillField(page, 'Text', '隙間 3 mm');
   await tapButton(page, 'Apply');
   await tapPhoto(page, MIDPOINT);
   await tapButton(page, 'Delete');

@@ -1,4 +1,5 @@
 export const YELLOW = [255, 214, 10];
+export const OK_GREEN = [4, 120, 87];
 
 const CHANNEL_TOLERANCE = 24;
 
