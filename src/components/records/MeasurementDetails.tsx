@@ -32,7 +32,11 @@ export function MeasurementDetails({ measurement }: { measurement: Measurement }
           {memo !== '' && <Text selectable>{memo}</Text>}
         </Card>
       )}
-      {audioPath !== null && <VoicePlayback audioPath={audioPath} />}
+      {audioPath !== null && (
+        <Field label="Voice memo">
+          <VoicePlayback audioPath={audioPath} />
+        </Field>
+      )}
       {photoId !== null && (
         <Field label="Linked photo">
           <LinkedPhoto photoId={photoId} />

@@ -34,8 +34,11 @@ export function MeasurementTimeline({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  // Read during render, because React Query re-renders only for the properties that were read.
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isError;
+
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
+    if (canFetchNextPage) {
       query.fetchNextPage();
     }
   }

@@ -14,11 +14,10 @@ import { SiteDetailsSheet } from './SiteDetailsSheet';
 /** The first lines of the name and the note. A tap shows both in full. */
 export function SiteSummary({ site }: { site: Site }) {
   const { showSheet } = useOverlayHost();
+  const handlePress = () =>
+    showSheet(closeSheet => <SiteDetailsSheet site={site} onClose={closeSheet} />);
   return (
-    <Touchable
-      aria-label={`Site details, ${site.name}`}
-      onPress={() => showSheet(closeSheet => <SiteDetailsSheet site={site} onClose={closeSheet} />)}
-    >
+    <Touchable aria-label={`Site details, ${site.name}`} onPress={handlePress}>
       <Row>
         <Fill>
           <Text variant="title" numberOfLines={2}>

@@ -36,6 +36,12 @@ export function MeasurementDetailScreen({ navigation, route }: RouteProps<'Measu
     }
   }
 
+  function handleEdit() {
+    if (measurement) {
+      showSheet(closeSheet => <EditNotesSheet measurement={measurement} onClose={closeSheet} />);
+    }
+  }
+
   const actions = measurement && (
     <IconButton
       label="Delete"
@@ -45,13 +51,7 @@ export function MeasurementDetailScreen({ navigation, route }: RouteProps<'Measu
     />
   );
   const footer = measurement && (
-    <Button
-      label="Edit tags and memo"
-      icon={Pencil}
-      onPress={() =>
-        showSheet(closeSheet => <EditNotesSheet measurement={measurement} onClose={closeSheet} />)
-      }
-    />
+    <Button label="Edit tags and memo" icon={Pencil} onPress={handleEdit} />
   );
   return (
     <Screen

@@ -39,13 +39,15 @@ export function SiteDetailScreen({ navigation, route }: RouteProps<'SiteDetail'>
   const requestDeletion = useSiteDeletion(navigation.goBack);
   const openTab = (screen: keyof TabRoutes) => navigation.popTo('Tabs', { screen });
 
+  function handleEdit() {
+    if (site) {
+      showSheet(closeSheet => <SiteFormSheet site={site} onClose={closeSheet} />);
+    }
+  }
+
   const actions = site && (
     <>
-      <Chip
-        label="Edit"
-        icon={Pencil}
-        onPress={() => showSheet(closeSheet => <SiteFormSheet site={site} onClose={closeSheet} />)}
-      />
+      <Chip label="Edit" icon={Pencil} onPress={handleEdit} />
       <Chip label="Delete" icon={Trash} onPress={() => requestDeletion(site)} />
     </>
   );
