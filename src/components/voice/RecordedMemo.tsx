@@ -38,6 +38,7 @@ export function RecordedMemo({ memo, onRecordAgain, onRemove }: RecordedMemoProp
     <Row $gap="xs">
       <Fill>
         <VoicePlayer
+          playLabel="Play"
           uri={memo.temporaryUri}
           durationMs={memo.durationMs}
           isActive={isInForeground}

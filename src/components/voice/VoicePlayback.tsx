@@ -7,5 +7,12 @@ import { VoicePlayer } from './VoicePlayer';
 export function VoicePlayback({ audioPath }: { audioPath: string }) {
   const { fileStore } = useServices();
   const isActive = useIsScreenActive();
-  return <VoicePlayer key={audioPath} uri={fileStore.getFileUri(audioPath)} isActive={isActive} />;
+  return (
+    <VoicePlayer
+      key={audioPath}
+      playLabel="Play voice memo"
+      uri={fileStore.getFileUri(audioPath)}
+      isActive={isActive}
+    />
+  );
 }

@@ -11,18 +11,19 @@ const FAILURE_MESSAGE = 'This voice memo could not be played. Its file may be mi
 
 type VoicePlayerProps = {
   uri: string;
+  playLabel: string;
   /** Read from the file on playback when undefined. */
   durationMs?: number;
   /** Playback stops when this becomes false. */
   isActive: boolean;
 };
 
-export function VoicePlayer({ uri, durationMs, isActive }: VoicePlayerProps) {
+export function VoicePlayer({ uri, playLabel, durationMs, isActive }: VoicePlayerProps) {
   const playback = usePlayback(uri, isActive);
   return (
     <Column>
       <VoiceBar
-        label={playback.isPlaying ? 'Stop' : 'Play'}
+        label={playback.isPlaying ? 'Stop' : playLabel}
         aria-label={playback.isPlaying ? 'Stop playing' : 'Play voice memo'}
         icon={playback.isPlaying ? Square : Play}
         elapsedMs={playback.isPlaying ? playback.positionMs : undefined}
