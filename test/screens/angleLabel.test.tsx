@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFlatPose } from '../../dev/poses';
 import { openAnnotator } from '../support/annotatorScreen';
 import { setAppState } from '../support/measureScreen';
 import { buildAngleResult, buildNewMeasurement } from '../support/records';
-import { pressControl } from '../support/renderApp';
+import { pressControl, typeText } from '../support/renderApp';
 
 const CALC_RESULT = {
   kind: 'calc',
@@ -46,6 +46,14 @@ describe('a saved measurement', () => {
       '#1 · Sato shed, 21.8°, NG',
       '#1 · Tanaka house, X 0.3° / Y 0.0°, OK',
     ]);
+  });
+
+  test('is found by its memo', async () => {
+    await openAnnotator({ seedStore: seedTwoSites });
+    await pressControl('Angle label');
+    await typeText('Search', 'sill');
+
+    await waitFor(() => expect(screen.getByTestId('reading-option')).toHaveTextContent(/Tanaka/));
   });
 
   test('becomes a label whose text cannot be edited', async () => {

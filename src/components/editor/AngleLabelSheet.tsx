@@ -1,16 +1,13 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import Ruler from 'lucide-react-native/icons/ruler';
+import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Column } from '@/components/common/layout';
-import { QueryContent } from '@/components/common/QueryContent';
-import { Text } from '@/components/common/Text';
+import { Row } from '@/components/common/layout';
+import { SearchBar } from '@/components/common/SearchBar';
 import { Sheet } from '@/components/overlay/Sheet';
-import { useMeasurements } from '@/hooks/useMeasurements';
 import type { AngleResult, LevelResult } from '@/types/measurement';
 
-import { ReadingOption } from './ReadingOption';
+import { SavedReadingList } from './SavedReadingList';
 
 type AngleLabelSheetProps = {
   onSelect(result: AngleResult | LevelResult): void;
@@ -18,10 +15,8 @@ type AngleLabelSheetProps = {
   onClose(): void;
 };
 
-/** The angle and level measurements of every site, newest first, a page at a time. */
 export function AngleLabelSheet({ onSelect, onUseLiveReading, onClose }: AngleLabelSheetProps) {
-  const query = useMeasurements({});
-  const readings = query.data?.filter(measurement => measurement.kind !== 'calc') ?? [];
+  const [searchText, setSearchText] = useState('');
 
   function handleSelect(result: AngleResult | LevelResult) {
     onClose();
@@ -33,44 +28,17 @@ export function AngleLabelSheet({ onSelect, onUseLiveReading, onClose }: AngleLa
     onUseLiveReading();
   }
 
+  const footer = (
+    <>
+      <Row>
+        <SearchBar value={searchText} onChangeText={setSearchText} />
+      </Row>
+      <Button label="Use live reading" icon={Gauge} onPress={handleUseLiveReading} />
+    </>
+  );
   return (
-    <Sheet
-      title="Add angle label"
-      footer={<Button label="Use live reading" icon={Gauge} onPress={handleUseLiveReading} />}
-      onClose={onClose}
-    >
-      <QueryContent query={query}>
-        {() =>
-          readings.length === 0 && !query.hasNextPage ? (
-            <EmptyState
-              icon={Ruler}
-              title="No saved readings"
-              message="Take a live reading now. Readings that you save on Measure are listed here."
-            />
-          ) : (
-            <Column>
-              <Text variant="label" color="textSecondary">
-                Saved readings, newest first
-              </Text>
-              {readings.map(reading => (
-                <ReadingOption
-                  key={reading.id}
-                  measurement={reading}
-                  onPress={() => handleSelect(reading)}
-                />
-              ))}
-              {query.hasNextPage && (
-                <Button
-                  label="Show older"
-                  variant="secondary"
-                  isBusy={query.isFetchingNextPage}
-                  onPress={() => query.fetchNextPage()}
-                />
-              )}
-            </Column>
-          )
-        }
-      </QueryContent>
+    <Sheet title="Add angle label" footer={footer} onClose={onClose}>
+      <SavedReadingList searchText={searchText.trim()} onSelect={handleSelect} />
     </Sheet>
   );
 }
