@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useOverlayHost } from '@/components/overlay/overlayContext';
-
-/** Longer than a double tap, and shorter than moving the phone to the next piece of work. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/touch';
 
 /**
  * Runs one named action at a time and reports its failure. The second tap of a double tap is

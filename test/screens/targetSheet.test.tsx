@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createUprightPose } from '../../dev/poses';
 import { createFakeServices } from '../support/fakeServices';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { createSamples } from '../support/samples';
 
 let services;
 
@@ -98,7 +99,9 @@ test('No target is stored as null, whatever the target field holds', async () =>
 
 test('the upright target is stored separately', async () => {
   await pressControl('Angle');
-  await act(async () => services.sensorSource.emitSample({ ...createUprightPose(), t: 0 }));
+  await act(async () =>
+    createSamples(createUprightPose(), 0, 500).forEach(services.sensorSource.emitSample),
+  );
   await pressControl('90.0° ± 0.5°');
   await typeText('Target', '88');
   await pressControl('Apply');

@@ -1,5 +1,4 @@
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { LoadingState } from '@/components/common/LoadingState';
@@ -7,24 +6,16 @@ import { Screen } from '@/components/common/Screen';
 import { CameraLayout } from '@/components/guide/CameraLayout';
 import { LiveCamera } from '@/components/guide/LiveCamera';
 import { CameraAccessState } from '@/components/photo/CameraAccessState';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLibraryImport } from '@/hooks/useLibraryImport';
 import type { RouteProps } from '@/navigation/routes';
 import type { CapturedPhoto } from '@/services/capturePhotoWithPose';
 
 export function CameraScreen({ navigation, route }: RouteProps<'Camera'>) {
-  const permission = useCameraPermission();
+  const { status, handleUnavailable, handleRetry } = useCameraAccess();
   const isActive = useIsScreenActive();
   const handleImport = useLibraryImport();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  // The app that held the camera may have released it while this screen was inactive.
-  useEffect(() => {
-    if (isActive) {
-      setHasFailed(false);
-    }
-  }, [isActive]);
 
   function handleCapture(photo: CapturedPhoto) {
     navigation.navigate('PhotoEditor', {
@@ -34,20 +25,16 @@ export function CameraScreen({ navigation, route }: RouteProps<'Camera'>) {
     });
   }
 
-  if (permission === null) {
+  if (status === null) {
     return (
       <CameraLayout footer={null}>
         <LoadingState />
       </CameraLayout>
     );
   }
-  if (permission === 'granted' && !hasFailed) {
+  if (status === 'granted') {
     return (
-      <LiveCamera
-        isActive={isActive}
-        onCapture={handleCapture}
-        onUnavailable={() => setHasFailed(true)}
-      />
+      <LiveCamera isActive={isActive} onCapture={handleCapture} onUnavailable={handleUnavailable} />
     );
   }
   return (
@@ -56,8 +43,8 @@ export function CameraScreen({ navigation, route }: RouteProps<'Camera'>) {
       footer={<Button label="Choose from library" icon={Images} onPress={handleImport} />}
     >
       <CameraAccessState
-        reason={permission === 'refused' ? 'refused' : 'unavailable'}
-        onRetry={hasFailed ? () => setHasFailed(false) : undefined}
+        reason={status === 'refused' ? 'refused' : 'unavailable'}
+        onRetry={handleRetry}
       />
     </Screen>
   );
