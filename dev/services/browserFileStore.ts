@@ -33,6 +33,8 @@ export async function openBrowserFileStore(): Promise<FileStore> {
       uriByPath.delete(path);
     },
     deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
+    // A temporary file is an object URL, which does not outlive the page.
+    deleteTemporaryFiles: async () => {},
     listFiles: async directory =>
       [...uriByPath.keys()].filter(path => path.startsWith(`${directory}/`)),
     // An empty data URL fails to decode, as a missing file does.

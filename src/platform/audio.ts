@@ -1,10 +1,9 @@
-import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 
 import { createId } from '@/domain/records/identity';
 import type { Audio } from '@/types/audio';
 
-import { convertPathToUri } from './filePaths';
+import { convertPathToUri, TEMPORARY_DIRECTORY_PATH } from './filePaths';
 import { fileStore } from './fileStore';
 
 /** Mono AAC at 44.1 kHz, about 1 MB for two minutes. The default is stereo at 192 kbit/s. */
@@ -22,8 +21,8 @@ function createSoundInstance() {
 export const audio: Audio = {
   async startRecording({ onProgress, onInterrupt }) {
     const sound = createSoundInstance();
-    // The recorder takes a plain path. `TemporaryDirectoryPath` has a trailing slash on iOS only.
-    const path = `${TemporaryDirectoryPath.replace(/\/$/, '')}/${createId()}.m4a`;
+    // The recorder takes a plain path.
+    const path = `${TEMPORARY_DIRECTORY_PATH}/${createId()}.m4a`;
     const uri = convertPathToUri(path);
 
     async function handleFailure(error: unknown): Promise<never> {

@@ -2,6 +2,9 @@ import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 
 import { DATA_DIRECTORY_PATH } from './dataDirectory';
 
+/** `TemporaryDirectoryPath` has a trailing slash on iOS only. On Android it is the cache directory. */
+export const TEMPORARY_DIRECTORY_PATH = TemporaryDirectoryPath.replace(/\/$/, '');
+
 /** Whether `path` stays strictly below the directory that it is relative to. */
 function isDescendantPath(path: string): boolean {
   return path.split('/').every(segment => !['', '.', '..'].includes(segment));
@@ -37,8 +40,7 @@ function removePrivatePrefix(absolutePath: string): string {
 }
 
 export function isTemporaryPath(absolutePath: string): boolean {
-  // `TemporaryDirectoryPath` has a trailing slash on iOS only.
-  const prefix = removePrivatePrefix(TemporaryDirectoryPath).replace(/\/?$/, '/');
+  const prefix = `${removePrivatePrefix(TEMPORARY_DIRECTORY_PATH)}/`;
   const path = removePrivatePrefix(absolutePath);
   return path.startsWith(prefix) && isDescendantPath(path.slice(prefix.length));
 }

@@ -11,6 +11,15 @@ import {
   resolveDataPath,
   resolveWritablePath,
 } from './filePaths';
+import { deleteMatchingTemporaryFiles } from './temporaryFiles';
+
+const TEMPORARY_FILE_NAME_PATTERNS = [
+  // The camera and the image picker on Android.
+  /^VisionCamera_/,
+  /^rn_image_picker_lib_temp_/,
+  // A UUID: the camera and the image picker on iOS, and the recorder on both platforms.
+  /^[\da-f-]{36}\.(jpe?g|png|gif|m4a)$/i,
+];
 
 async function deleteIfExists(absolutePath: string): Promise<void> {
   if (await fs.exists(absolutePath)) {
@@ -61,6 +70,8 @@ export const fileStore: FileStore = {
       await deleteIfExists(absolutePath);
     }
   },
+
+  deleteTemporaryFiles: () => deleteMatchingTemporaryFiles(TEMPORARY_FILE_NAME_PATTERNS),
 
   async listFiles(directory) {
     const absolutePath = resolveDataPath(directory);

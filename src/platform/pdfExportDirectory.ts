@@ -3,13 +3,13 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { StorageFullError } from '@/types/errors';
 import type { PdfFile } from '@/types/pdfRenderer';
 
-import { convertPathToUri, convertUriToPath } from './filePaths';
+import { convertPathToUri, convertUriToPath, TEMPORARY_DIRECTORY_PATH } from './filePaths';
 
 /**
  * Each export has a subdirectory named after its time in milliseconds. On Android, the share
  * library's file provider serves the cache but not the documents directory.
  */
-const EXPORT_DIRECTORY_PATH = fs.TemporaryDirectoryPath.replace(/\/?$/, '/reports');
+const EXPORT_DIRECTORY_PATH = `${TEMPORARY_DIRECTORY_PATH}/reports`;
 
 /** A receiving app may read the file well after the share sheet has closed. */
 const RETENTION_MS = 60 * 60 * 1000;

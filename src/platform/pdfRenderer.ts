@@ -12,6 +12,7 @@ import {
   deleteExports,
   storeExport,
 } from './pdfExportDirectory';
+import { deleteMatchingTemporaryFiles } from './temporaryFiles';
 
 /** Android appends random digits to this name, and does not report the path of a failed write. */
 const STAGING_FILE_PREFIX = 'report-staging';
@@ -52,10 +53,8 @@ async function throwConversionError(cause: unknown): Promise<never> {
       );
 }
 
-async function deleteStagingFiles(): Promise<void> {
-  const entries = await fs.readDir(fs.TemporaryDirectoryPath);
-  const stagingFiles = entries.filter(entry => entry.name.startsWith(STAGING_FILE_PREFIX));
-  await Promise.all(stagingFiles.map(entry => fs.unlink(entry.path)));
+function deleteStagingFiles(): Promise<void> {
+  return deleteMatchingTemporaryFiles([new RegExp(`^${STAGING_FILE_PREFIX}`)]);
 }
 
 async function createExport(html: string, fileName: string): Promise<PdfFile> {

@@ -26,6 +26,7 @@ export async function deleteAllData({
   const fileResults = await Promise.allSettled([
     clearDirectory(fileStore, PHOTO_DIRECTORY),
     clearDirectory(fileStore, AUDIO_DIRECTORY),
+    fileStore.deleteTemporaryFiles(),
     pdfRenderer.deleteExports(),
   ]);
   // Last, because compaction needs the disk space that the files released.

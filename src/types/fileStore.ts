@@ -10,6 +10,8 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Resolves also when the file does not exist. */
   deleteTemporaryFile(temporaryUri: string): Promise<void>;
+  /** Deletes every unsaved capture, picked photo and recording, including those of earlier runs. */
+  deleteTemporaryFiles(): Promise<void>;
   /** The paths of the files in `directory`; empty when it does not exist. */
   listFiles(directory: string): Promise<string[]>;
   /** A URI that `Image` and `Skia.Data.fromURI` can load. Never store it. */

@@ -115,6 +115,20 @@ describe('deleteAllData', () => {
     expect(services.pdfRenderer.deleteExports).toHaveBeenCalled();
   });
 
+  test('deletes the temporary files that a terminated run left', async () => {
+    services.fileStore.temporaryFiles.set('file:///tmp/capture.jpg', Buffer.from('AAAA'));
+
+    await deleteAllData(services);
+
+    expect(services.fileStore.temporaryFiles.size).toBe(0);
+  });
+
+  test('reports a temporary file that remains', async () => {
+    jest.spyOn(services.fileStore, 'deleteTemporaryFiles').mockRejectedValue(new Error('EBUSY'));
+
+    expect(await deleteAllData(services)).toEqual({ isComplete: false });
+  });
+
   test('leaves no text in the database file, including text deleted earlier', async () => {
     const listStoredWords = () => {
       const fileBytes = Buffer.from(services.sqlite.export());

@@ -5,6 +5,20 @@ const TEMPORARY_PATHS = {
   android: '/data/user/0/app.shinzumi/cache',
   ios: '/var/mobile/Containers/Data/Application/5C1E/tmp',
 };
+/** As named by the camera, the image picker and the audio adapter. */
+const TEMPORARY_FILE_NAMES = {
+  android: [
+    'VisionCamera_5127743092218841.jpg',
+    'rn_image_picker_lib_temp_0b0e6c52-8f0a-4c3e-9a41-5d2f7e1c6b90.webp',
+    '7d444840-9dc0-41d1-b245-5ffdce74fad2.m4a',
+  ],
+  ios: [
+    'E621E1F8-C36C-495A-93FC-0C247A3E6E5F.jpeg',
+    '0B0E6C52-8F0A-4C3E-9A41-5D2F7E1C6B90.jpg',
+    '0B0E6C52-8F0A-4C3E-9A41-5D2F7E1C6B90.png',
+    '7d444840-9dc0-41d1-b245-5ffdce74fad2.m4a',
+  ],
+};
 const STORAGE_FULL = { name: 'StorageFullError' };
 
 function setUpFileStore(platform) {
@@ -124,6 +138,20 @@ describe.each(PLATFORMS)('fileStore on %s', platform => {
     }
 
     expect([...files.keys()]).toEqual(paths);
+  });
+
+  test("deletes the libraries' temporary files and no other file", async () => {
+    const { fileStore, files, temporaryDirectoryPath } = setUpFileStore(platform);
+    await fileStore.writeFile('photos/7d444840-9dc0-41d1-b245-5ffdce74fad2.jpg', 'AAAA');
+    files.set(`${temporaryDirectoryPath}/com.android.opengl.shaders_cache`, 'AAAA');
+    const expectedPaths = [...files.keys()];
+    for (const name of TEMPORARY_FILE_NAMES[platform]) {
+      files.set(`${temporaryDirectoryPath}/${name}`, 'AAAA');
+    }
+
+    await fileStore.deleteTemporaryFiles();
+
+    expect([...files.keys()]).toEqual(expectedPaths);
   });
 
   test('percent-encodes file URIs', () => {

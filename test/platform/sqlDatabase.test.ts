@@ -46,6 +46,7 @@ describe.each(PLATFORMS)('sqlDatabase on %s', platform => {
 
     expect(hybridObject.open).toHaveBeenCalledWith('shinzumi.sqlite', 'data');
     expect([...fileSystem.directories]).toEqual([
+      [fileSystem.temporaryDirectoryPath, {}],
       [fileSystem.dataPath, { NSURLIsExcludedFromBackupKey: true }],
     ]);
   });

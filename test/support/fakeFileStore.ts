@@ -26,6 +26,7 @@ export function createFakeFileStore(disk = { isFull: false }) {
     async deleteTemporaryFile(uri) {
       temporaryFiles.delete(uri);
     },
+    deleteTemporaryFiles: async () => temporaryFiles.clear(),
     listFiles: async directory =>
       [...files.keys()].filter(path => path.startsWith(`${directory}/`)),
     getFileUri: path => `file:///data/${path}`,

@@ -1,4 +1,4 @@
-import { basename, dirname } from 'node:path/posix';
+import { basename, dirname, resolve } from 'node:path/posix';
 
 const IOS_CONTAINER_PATH = '/var/mobile/Containers/Data/Application/5C1E';
 
@@ -20,11 +20,12 @@ const CONSTANTS = {
 /** The native module of react-native-fs, as in ReactNativeFsModule.kt and ReactNativeFs.mm. */
 export function createFakeNativeFileSystem(platform) {
   const constants = CONSTANTS[platform];
+  const temporaryDirectoryPath = resolve(constants.TemporaryDirectoryPath);
   const disk = { isFull: false };
   /** Base64 content by absolute path. */
   const files = new Map();
   /** The options of `mkdir` by absolute path. */
-  const directories = new Map();
+  const directories = new Map([[temporaryDirectoryPath, {}]]);
 
   async function writeFile(path, base64Data) {
     if (!directories.has(dirname(path)) || (disk.isFull && platform === 'ios')) {
@@ -78,5 +79,5 @@ export function createFakeNativeFileSystem(platform) {
   };
 
   const dataPath = `${constants.DocumentDirectoryPath}/data`;
-  return { nativeModule, disk, files, directories, dataPath };
+  return { nativeModule, disk, files, directories, dataPath, temporaryDirectoryPath };
 }

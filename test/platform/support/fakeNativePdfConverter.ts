@@ -4,8 +4,8 @@ import { createFakeNativeFileSystem } from './fakeNativeFileSystem';
 
 /** The native modules of html-to-pdf, as in PdfConverter.kt and HtmlToPdf.mm, and of its file system. */
 export function createFakeNativePdfConverter(platform) {
-  const { nativeModule, disk, files, directories } = createFakeNativeFileSystem(platform);
-  const temporaryPath = nativeModule.getConstants().TemporaryDirectoryPath;
+  const { nativeModule, disk, files, temporaryDirectoryPath } =
+    createFakeNativeFileSystem(platform);
 
   const ReactNativeFs = {
     ...nativeModule,
@@ -18,14 +18,13 @@ export function createFakeNativePdfConverter(platform) {
       await nativeModule.unlink(path);
       [...files.keys()].filter(key => dirname(key) === path).forEach(key => files.delete(key));
     },
-    readDir: async directory =>
-      [...files.keys(), ...directories.keys()]
-        .filter(path => join(dirname(path), '/') === join(directory, '/'))
-        .map(path => ({ path, name: path.split('/').pop() })),
   };
 
   const convert = jest.fn(async ({ html, fileName }) => {
-    const filePath = join(temporaryPath, `${fileName}${platform === 'android' ? 8214 : ''}.pdf`);
+    const filePath = join(
+      temporaryDirectoryPath,
+      `${fileName}${platform === 'android' ? 8214 : ''}.pdf`,
+    );
     if (platform === 'android') {
       files.set(filePath, '').set(`${filePath}.html`, html);
     }
