@@ -4,7 +4,7 @@ import type { SqlCommand, SqlDatabase } from '@/types/sqlDatabase';
 
 type SqlJsOptions = {
   isStorageFull(): boolean;
-  /** Awaited after each commit, before the batch resolves. */
+  /** Awaited after each batch and each VACUUM, before the call resolves. */
   onCommit?(): Promise<void>;
 };
 
@@ -36,7 +36,14 @@ export function createSqlJsDatabase(database: Database, options: SqlJsOptions): 
   }
 
   return {
-    executeQuery: async command => executeCommand(command),
+    async executeQuery<Row>(command: SqlCommand) {
+      const rows = executeCommand<Row>(command);
+      // VACUUM is the only write that cannot run in a batch.
+      if (command.sql.startsWith('VACUUM')) {
+        await options.onCommit?.();
+      }
+      return rows;
+    },
 
     async executeBatch(commands) {
       if (commands.length === 0) {

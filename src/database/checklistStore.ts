@@ -19,22 +19,10 @@ const SELECT_CHECKLISTS = `SELECT id, site_id AS siteId, template_id AS template
       FROM checklist_item WHERE checklist_id = checklist.id) AS items
   FROM checklist`;
 
-const SELECT_SITE_OF_CHECKLIST = 'SELECT site_id FROM checklist WHERE id = ?';
-const SELECT_SITE_OF_ITEM = `SELECT site_id FROM checklist
-  WHERE id = (SELECT checklist_id FROM checklist_item WHERE id = ?)`;
-
 type ChecklistRow = Omit<Checklist, 'items'> & { items: string };
 
 function parseChecklistRow(row: ChecklistRow): Checklist {
   return { ...row, items: JSON.parse(row.items) as ChecklistItem[] };
-}
-
-/** Marks as active the site that `siteIdQuery` selects for `recordId`. */
-function buildParentSiteUpdate(siteIdQuery: string, recordId: string): SqlCommand {
-  return {
-    sql: `UPDATE site SET updated_at = ? WHERE id = (${siteIdQuery})`,
-    params: [getCurrentTime(), recordId],
-  };
 }
 
 function buildItemUpdates({ id, state, note, photoId }: ChecklistItemChange): SqlCommand[] {
@@ -71,7 +59,7 @@ export function createChecklistStore(database: SqlDatabase): ChecklistStore {
       }
       const id = createId();
       await database.executeBatch([
-        buildSiteActivityUpdate(siteId),
+        buildSiteActivityUpdate('site', siteId),
         buildInsert('checklist', {
           id,
           site_id: siteId,
@@ -95,13 +83,13 @@ export function createChecklistStore(database: SqlDatabase): ChecklistStore {
 
     updateChecklistItem: change =>
       database.executeBatch([
-        buildParentSiteUpdate(SELECT_SITE_OF_ITEM, change.id),
+        buildSiteActivityUpdate('checklist_item', change.id),
         ...buildItemUpdates(change),
       ]),
 
     deleteChecklist: id =>
       database.executeBatch([
-        buildParentSiteUpdate(SELECT_SITE_OF_CHECKLIST, id),
+        buildSiteActivityUpdate('checklist', id),
         { sql: 'DELETE FROM checklist WHERE id = ?', params: [id] },
       ]),
   };

@@ -5,6 +5,9 @@ import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { SELECT_SITE_FILES } from './siteFiles';
 
+/** "SNZM" in ASCII. */
+const APPLICATION_ID = 0x534e5a4d;
+
 export function createMaintenanceStore(database: SqlDatabase): MaintenanceStore {
   return {
     async openDatabase() {
@@ -25,6 +28,17 @@ export function createMaintenanceStore(database: SqlDatabase): MaintenanceStore 
       });
       return rows.map(row => row.path);
     },
+
+    // The flag is in the file's header: it is lost with the file, and outlasts `deleteAllRows`.
+    async isFileCleanupEnabled() {
+      const [row] = await database.executeQuery<{ application_id: number }>({
+        sql: 'PRAGMA application_id',
+      });
+      return row?.application_id === APPLICATION_ID;
+    },
+
+    enableFileCleanup: () =>
+      database.executeBatch([{ sql: `PRAGMA application_id = ${APPLICATION_ID}` }]),
 
     async deleteAllRows() {
       const tables = await database.executeQuery<{ name: string }>({

@@ -1,20 +1,12 @@
-import { createId, getCurrentTime } from '@/domain/records/identity';
 import { createSearchKey } from '@/domain/text/searchKey';
 import type { MeasurementStore, PageRequest } from '@/types/measurement';
-import type { SqlCommand, SqlDatabase } from '@/types/sqlDatabase';
+import type { SqlDatabase } from '@/types/sqlDatabase';
 
-import { buildMeasurementInsert, buildTagLinks } from './measurementCommands';
+import { insertMeasurement } from './insertMeasurement';
+import { buildTagLinks } from './measurementCommands';
 import { buildFilterCondition, type SqlCondition } from './measurementFilter';
 import { parseMeasurementRow, SELECT_MEASUREMENTS, type MeasurementRow } from './measurementRow';
-import { resolveSiteChoice } from './siteCommands';
-
-function buildActivityUpdate(measurementId: string): SqlCommand {
-  return {
-    sql: `UPDATE site SET updated_at = ?
-      WHERE id = (SELECT site_id FROM measurement WHERE measurement.id = ?)`,
-    params: [getCurrentTime(), measurementId],
-  };
-}
+import { buildSiteActivityUpdate } from './siteCommands';
 
 export function createMeasurementStore(database: SqlDatabase): MeasurementStore {
   async function selectPage(condition: SqlCondition, page: PageRequest) {
@@ -41,23 +33,16 @@ export function createMeasurementStore(database: SqlDatabase): MeasurementStore 
     getLatestReading: startTime =>
       selectNewest({ sql: "created_at >= ? AND placement <> 'camera'", params: [startTime] }),
 
-    async createMeasurement({ site, ...fields }) {
-      const id = createId();
-      const { siteId, siteCommand } = resolveSiteChoice(site);
-      await database.executeBatch([
-        siteCommand,
-        ...buildMeasurementInsert({ ...fields, id, siteId, createdAt: getCurrentTime() }),
-      ]);
-      const measurement = await getMeasurement(id);
-      if (!measurement) {
-        throw new Error(`measurement ${id} was not found after its commit`);
-      }
-      return measurement;
+    async createMeasurement(newMeasurement) {
+      const insertedMeasurement = await insertMeasurement(database, newMeasurement);
+      // A rejection after the commit would make the caller retry and store a duplicate.
+      const storedMeasurement = await getMeasurement(insertedMeasurement.id).catch(() => null);
+      return storedMeasurement ?? insertedMeasurement;
     },
 
     updateMeasurementNotes: ({ id, tagLabels, memo }) =>
       database.executeBatch([
-        buildActivityUpdate(id),
+        buildSiteActivityUpdate('measurement', id),
         {
           sql: 'UPDATE measurement SET memo = ?, memo_key = ? WHERE id = ?',
           params: [memo.trim(), createSearchKey(memo), id],
@@ -68,7 +53,7 @@ export function createMeasurementStore(database: SqlDatabase): MeasurementStore 
 
     deleteMeasurement: id =>
       database.executeBatch([
-        buildActivityUpdate(id),
+        buildSiteActivityUpdate('measurement', id),
         { sql: 'DELETE FROM measurement WHERE id = ?', params: [id] },
       ]),
 

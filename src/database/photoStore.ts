@@ -5,7 +5,7 @@ import type { SqlCommand, SqlDatabase } from '@/types/sqlDatabase';
 
 import { parseNullableJson, serializeNullableJson } from './jsonColumns';
 import { buildMeasurementInsert } from './measurementCommands';
-import { resolveSiteChoice } from './siteCommands';
+import { buildSiteActivityUpdate, resolveSiteChoice } from './siteCommands';
 import { buildInsert } from './sqlCommands';
 
 const SELECT_PHOTOS = `SELECT id, site_id AS siteId, phase, original_path AS originalPath,
@@ -87,6 +87,9 @@ export function createPhotoStore(database: SqlDatabase): PhotoStore {
     },
 
     deletePhoto: id =>
-      database.executeBatch([{ sql: 'DELETE FROM photo WHERE id = ?', params: [id] }]),
+      database.executeBatch([
+        buildSiteActivityUpdate('photo', id),
+        { sql: 'DELETE FROM photo WHERE id = ?', params: [id] },
+      ]),
   };
 }

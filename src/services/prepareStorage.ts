@@ -1,22 +1,23 @@
 import { AUDIO_DIRECTORY, PHOTO_DIRECTORY } from '@/constants/directories';
 import type { Services } from '@/types/services';
 
-import { deleteFiles } from './deleteFiles';
+import { deleteFiles, filterUnreferencedPaths } from './deleteFiles';
 
 export type Storage = Pick<Services, 'recordStore' | 'fileStore'>;
 
-async function deleteUnreferencedFiles({ recordStore, fileStore }: Storage): Promise<void> {
-  // An empty database may be a lost one, and must not take the photos with it.
-  if (!(await recordStore.hasSites())) {
-    return;
-  }
-  const referencedPaths = new Set(await recordStore.listReferencedPaths());
-  for (const directory of [PHOTO_DIRECTORY, AUDIO_DIRECTORY]) {
-    const paths = await fileStore.listFiles(directory);
-    await deleteFiles(
-      fileStore,
-      paths.filter(path => !referencedPaths.has(path)),
-    );
+/**
+ * Clean-up is enabled by the first start that finds no unreferenced file. A database that replaces
+ * a lost one therefore never deletes the lost one's photos and voice memos.
+ */
+async function cleanUpFiles({ recordStore, fileStore }: Storage): Promise<void> {
+  const unreferencedPaths = await filterUnreferencedPaths(recordStore, [
+    ...(await fileStore.listFiles(PHOTO_DIRECTORY)),
+    ...(await fileStore.listFiles(AUDIO_DIRECTORY)),
+  ]);
+  if (await recordStore.isFileCleanupEnabled()) {
+    await deleteFiles(fileStore, unreferencedPaths);
+  } else if (unreferencedPaths.length === 0) {
+    await recordStore.enableFileCleanup();
   }
 }
 
@@ -24,5 +25,5 @@ async function deleteUnreferencedFiles({ recordStore, fileStore }: Storage): Pro
 export async function prepareStorage(storage: Storage): Promise<void> {
   await storage.recordStore.openDatabase();
   // A failed clean-up only wastes space, so it does not block access to the records.
-  await Promise.allSettled([deleteUnreferencedFiles(storage)]);
+  await Promise.allSettled([cleanUpFiles(storage)]);
 }

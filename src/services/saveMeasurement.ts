@@ -2,7 +2,7 @@ import { AUDIO_DIRECTORY } from '@/constants/directories';
 import { createId } from '@/domain/records/identity';
 import type { Measurement, NewMeasurement } from '@/types/measurement';
 
-import { deleteFiles } from './deleteFiles';
+import { deleteFiles, deleteUncommittedFiles } from './deleteFiles';
 import type { Storage } from './prepareStorage';
 
 export type SaveMeasurementRequest = Omit<NewMeasurement, 'audioPath'> & {
@@ -25,7 +25,7 @@ export async function saveMeasurement(
   try {
     return await recordStore.createMeasurement({ ...measurement, audioPath });
   } catch (error) {
-    await deleteFiles(fileStore, [audioPath]);
+    await deleteUncommittedFiles({ recordStore, fileStore }, [audioPath]);
     throw error;
   }
 }

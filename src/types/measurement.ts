@@ -82,7 +82,7 @@ export interface MeasurementStore {
   getMeasurement(id: string): Promise<Measurement | null>;
   /** The newest contact reading created at or after `startTime`. */
   getLatestReading(startTime: string): Promise<Measurement | null>;
-  /** Resolves after the measurement, its tags and any new site are committed. */
+  /** Commits the measurement, its tags and any new site. No later failure rejects. */
   createMeasurement(measurement: NewMeasurement): Promise<Measurement>;
   /** Replaces the tags and the memo, which are the only editable fields. */
   updateMeasurementNotes(notes: MeasurementNotes & { id: string }): Promise<void>;

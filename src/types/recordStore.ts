@@ -14,6 +14,10 @@ export interface MaintenanceStore {
   hasSites(): Promise<boolean>;
   /** Every file path that a row refers to. */
   listReferencedPaths(): Promise<string[]>;
+  /** False in a new database, until `enableFileCleanup` is called. */
+  isFileCleanupEnabled(): Promise<boolean>;
+  /** Records that no stored file belongs to an earlier database. */
+  enableFileCleanup(): Promise<void>;
   /** Empties every table, including the settings and the calibrations. */
   deleteAllRows(): Promise<void>;
   /** Rewrites the database file without its free pages, which still hold deleted text. */

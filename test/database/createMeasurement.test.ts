@@ -4,6 +4,7 @@ import { buildAngleResult, buildLevelResult, buildNewMeasurement } from '../supp
 import { createTestStore, FIRST_PAGE } from '../support/testStore';
 
 let recordStore;
+let database;
 let disk;
 let siteId;
 
@@ -12,7 +13,7 @@ function createMeasurement(overrides) {
 }
 
 beforeEach(async () => {
-  ({ recordStore, disk } = await createTestStore());
+  ({ recordStore, database, disk } = await createTestStore());
   siteId = await recordStore.createSite({ name: 'Tanaka house', note: '' });
 });
 
@@ -50,9 +51,16 @@ describe('stored values', () => {
     ['a 25-character tag', { tagLabels: ['a'.repeat(25)] }],
     ['a threshold of 12°', { result: buildLevelResult({ thresholdDeg: 12 }) }],
     ['a NaN angle', { result: buildAngleResult({ valueDeg: NaN }) }],
-    ['a missing site', { site: { type: 'existing', id: 'missing' } }],
   ])('%s violates a constraint and stores nothing', async (_description, overrides) => {
     await expect(createMeasurement(overrides)).rejects.toThrow('constraint failed');
+
+    expect(await recordStore.listMeasurements({}, FIRST_PAGE)).toEqual([]);
+  });
+
+  test('a missing site is rejected and stores nothing', async () => {
+    const site = { type: 'existing', id: 'missing' };
+
+    await expect(createMeasurement({ site })).rejects.toThrow('site.id missing matches no site');
 
     expect(await recordStore.listMeasurements({}, FIRST_PAGE)).toEqual([]);
   });
@@ -112,6 +120,29 @@ test('SQLITE_FULL rolls back the measurement, its new site and its new tag', asy
   expect(await recordStore.listTags()).toEqual([]);
   expect(await recordStore.listSites()).toHaveLength(1);
 });
+
+test.each([
+  ['an existing site', {}],
+  ['a new site', { site: { type: 'new', name: ' Sato ' } }],
+])(
+  'a failed read after the commit still reports the record on %s',
+  async (_description, overrides) => {
+    await createMeasurement();
+    const { executeBatch } = database;
+    jest.spyOn(database, 'executeBatch').mockImplementationOnce(async commands => {
+      await executeBatch(commands);
+      jest.spyOn(database, 'executeQuery').mockRejectedValueOnce(new Error('disk I/O error'));
+    });
+
+    const measurement = await createMeasurement({
+      memo: ' ridge ',
+      tagLabels: ['roof'],
+      ...overrides,
+    });
+
+    expect(measurement).toEqual(await recordStore.getMeasurement(measurement.id));
+  },
+);
 
 test('the latest reading excludes camera measurements', async () => {
   const contactReading = await createMeasurement();

@@ -68,6 +68,20 @@ test('deleting a photo keeps the measurement and the checklist item that linked 
   expect(listPaths()).toEqual([site.measurement.audioPath]);
 });
 
+test.each([
+  ['measurement', () => deleteMeasurement(services, site.measurement)],
+  ['photo', () => deletePhoto(services, site.photo)],
+  ['checklist', () => recordStore.deleteChecklist(site.checklistId)],
+])("deleting a %s updates its site's last activity", async (_recordType, runDeletion) => {
+  const earlierTime = '2020-01-01T00:00:00.000Z';
+  services.sqlite.run('UPDATE site SET updated_at = ?', [earlierTime]);
+
+  await runDeletion();
+
+  const { updatedAt } = await recordStore.getSite(site.siteId);
+  expect(Date.parse(updatedAt)).toBeGreaterThan(Date.parse(earlierTime));
+});
+
 test('deleting a tag removes only its links', async () => {
   await recordStore.updateMeasurementNotes({ ...site.measurement, tagLabels: ['roof', 'posts'] });
   const [untagged, tagged] = await listMeasurements();

@@ -1,7 +1,9 @@
+import { deleteAllData } from '@/services/deleteAllData';
 import { prepareStorage } from '@/services/prepareStorage';
 
 import { createFakeServices } from '../support/fakeServices';
 import { buildNewMeasurement, buildPhotoChange } from '../support/records';
+import { createTestStore } from '../support/testStore';
 
 let services;
 
@@ -15,6 +17,7 @@ function createSite() {
 
 beforeEach(async () => {
   services = await createFakeServices();
+  await prepareStorage(services);
 });
 
 test('only unreferenced photo and audio files are deleted', async () => {
@@ -39,12 +42,36 @@ test('only unreferenced photo and audio files are deleted', async () => {
   expect([...services.fileStore.files.keys()]).toEqual(expectedPaths);
 });
 
-test('a database without sites deletes no file', async () => {
-  await createFiles(['photos/unreferenced.png']);
+describe('after the database file is lost', () => {
+  const EARLIER_PATHS = ['photos/earlier.jpg', 'audio/earlier.m4a'];
 
-  await prepareStorage(services);
+  beforeEach(async () => {
+    await createFiles(EARLIER_PATHS);
+    Object.assign(services, await createTestStore());
+    await prepareStorage(services);
+  });
 
-  expect(services.fileStore.files.size).toBe(1);
+  test('the empty database deletes no file', () => {
+    expect([...services.fileStore.files.keys()]).toEqual(EARLIER_PATHS);
+  });
+
+  test('a later start with a new site deletes no file', async () => {
+    await createSite();
+
+    await prepareStorage(services);
+
+    expect([...services.fileStore.files.keys()]).toEqual(EARLIER_PATHS);
+  });
+
+  test('clean-up resumes after all data is deleted', async () => {
+    await deleteAllData(services);
+    await prepareStorage(services);
+    await createFiles(['photos/unreferenced.png']);
+
+    await prepareStorage(services);
+
+    expect(services.fileStore.files.size).toBe(0);
+  });
 });
 
 test('a failed reference query deletes no file and does not block start-up', async () => {

@@ -4,8 +4,8 @@ function buildSearchKeyTrigger(name: string, event: string, rowCondition: string
     UPDATE measurement SET search_key = concat_ws(' ',
       (SELECT name_key FROM site WHERE site.id = site_id),
       memo_key,
-      (SELECT group_concat(label_key, ' ') FROM measurement_tag JOIN tag ON tag.id = tag_id
-        WHERE measurement_id = measurement.id)
+      (SELECT group_concat(label_key, ' ' ORDER BY label_key)
+        FROM measurement_tag JOIN tag ON tag.id = tag_id WHERE measurement_id = measurement.id)
     ) WHERE ${rowCondition};
   END`;
 }

@@ -9,7 +9,7 @@ import {
   type PlumbOutcome,
 } from '@/domain/photo/plumbOutcome';
 import { createId } from '@/domain/records/identity';
-import { deleteFiles } from '@/services/deleteFiles';
+import { deleteFiles, deleteUncommittedFiles } from '@/services/deleteFiles';
 import type { Markup } from '@/types/layer';
 import type { EditedPhoto, PhotoGeometry, PhotoPhase } from '@/types/photo';
 import type { RecordStore } from '@/types/recordStore';
@@ -97,7 +97,7 @@ export async function savePhoto(
         reading && (outcome === 'added' || outcome === 'changed') ? reading.result : null,
     });
   } catch (error) {
-    await deleteFiles(fileStore, newPaths);
+    await deleteUncommittedFiles({ recordStore, fileStore }, newPaths);
     throw error;
   }
 
