@@ -19,7 +19,29 @@ test('a new site appears in the list', async () => {
 });
 
 test.each([
+  ['line breaks', 'Tanaka\r\nhouse\n', 'Tanaka house'],
+  ['NUL and a tab', '\0Tanaka\thouse', 'Tanaka house'],
+  ['an emoji and a combining mark', '👷‍♂️ か\u3099', '👷‍♂️ か\u3099'],
+])('a name pasted with %s is stored as one line', async (_description, name, expectedName) => {
+  await typeText('Site name', name);
+  await pressControl('Save');
+
+  expect(await services.recordStore.listSites()).toMatchObject([{ name: expectedName }]);
+});
+
+test('a pasted note keeps its line breaks and the text after NUL', async () => {
+  await typeText('Site name', 'Tanaka house');
+  await typeText('Note', 'Gate\0code\r\n1234\vPark in the lane');
+  await pressControl('Save');
+
+  expect(await services.recordStore.listSites()).toMatchObject([
+    { note: 'Gate code\n1234\nPark in the lane' },
+  ]);
+});
+
+test.each([
   ['a blank name', '\u3000 ', 'Enter a site name'],
+  ['an invisible name', '\u202A\0\u202C', 'Enter a site name'],
   ['a 61-character name', '𠮷'.repeat(61), 'Use 60 characters or fewer'],
 ])('%s is refused', async (_description, name, expectedMessage) => {
   await typeText('Site name', name);

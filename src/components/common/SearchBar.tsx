@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
 
 import { MAX_LENGTH } from '@/constants/limits';
+import { replaceControlCharacters } from '@/domain/text/controlCharacters';
 import { colors, fonts, MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -25,7 +26,7 @@ export function SearchBar({ value, onChangeText }: SearchBarProps) {
         maxLength={MAX_LENGTH.memo}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={text => onChangeText(replaceControlCharacters(text))}
       />
       {value !== '' && (
         <IconButton label="Clear search" icon={X} onPress={() => onChangeText('')} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 
+import { replaceControlCharacters } from '@/domain/text/controlCharacters';
 import { countCharacters, validateLength } from '@/domain/text/textLength';
 import { colors, fonts, radii, sizes, spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ export function TextField({
   error,
   characterLimit = Infinity,
   accessory,
+  onChangeText,
   ...props
 }: TextFieldProps) {
   const characterCount = countCharacters(props.value);
@@ -43,6 +45,9 @@ export function TextField({
           placeholderTextColor={colors.placeholder}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           $hasError={message !== null}
+          onChangeText={text =>
+            onChangeText?.(replaceControlCharacters(text, { isMultiline: props.multiline }))
+          }
           {...props}
         />
         {accessory}

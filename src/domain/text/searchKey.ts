@@ -1,5 +1,7 @@
-// Zero-width space, word joiner and byte order mark, which arrive invisibly in pasted text.
-const INVISIBLE_CHARACTERS = /[\u200B\u2060\uFEFF]/g;
+// Soft hyphens, zero-width characters and bidirectional marks, which arrive in pasted text.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+// These select a glyph of the preceding emoji or kanji, as in some Japanese surnames.
+const VARIATION_SELECTORS = /[\uFE00-\uFE0F]|[\u{E0100}-\u{E01EF}]/gu;
 
 /** Folds width and case, which SQLite's LIKE does for ASCII only. */
 export function createSearchKey(text: string): string {
@@ -7,6 +9,7 @@ export function createSearchKey(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(VARIATION_SELECTORS, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
