@@ -20,6 +20,7 @@ import {
   setFieldText,
   submitFieldText,
 } from '@/domain/checklists/templateDraft';
+import { sizes } from '@/theme';
 
 import type { TemplateFormState } from './useTemplateForm';
 
@@ -96,7 +97,8 @@ export function TemplateFormFooter({ form }: { form: TemplateFormState }) {
   );
 }
 
-// A taller field would push Save under the keyboard on a small phone.
+// A taller field would hide the template name above the keyboard on a small phone.
 const ItemField = styled(TextField)`
+  min-height: ${sizes.touchTarget}px;
   max-height: 88px;
 `;

@@ -65,7 +65,7 @@ const Pill = styled.View<{ $isSelected: boolean }>`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
-  padding: 0 ${spacing.sm}px;
+  padding: 0 2px;
   border-radius: 20px;
   background-color: ${({ $isSelected }) => ($isSelected ? colors.primary : colors.border)};
 `;

@@ -1,3 +1,5 @@
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
@@ -19,16 +21,24 @@ export function Dialog({
   isDestructive = true,
   onAnswer,
 }: DialogProps) {
+  const insets = useSafeAreaInsets();
   const handleCancel = () => onAnswer(false);
   useBackButton(handleCancel);
   return (
     <Container>
       <Backdrop />
-      <Panel role="alertdialog" aria-label={title} $gap="md">
+      <Panel
+        role="alertdialog"
+        aria-label={title}
+        $gap="md"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      >
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="textSecondary">{message}</Text>
+        <ScrollView alwaysBounceVertical={false}>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
         <Column>
           <Button
             label={confirmLabel}
@@ -48,6 +58,7 @@ const Container = styled(Fill)`
 `;
 
 const Panel = styled(Column)`
+  flex-shrink: 1;
   padding: ${spacing.xl}px;
   border-radius: ${radii.dialog}px;
   background-color: ${colors.surface};

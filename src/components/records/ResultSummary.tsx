@@ -1,5 +1,7 @@
+import styled from 'styled-components/native';
+
 import { JudgmentBadge } from '@/components/common/JudgmentBadge';
-import { Column, Fill, Row } from '@/components/common/layout';
+import { Column, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import { formatResultContext, formatResultValue } from '@/domain/records/formatMeasurement';
 import type { MeasurementResult } from '@/types/measurement';
@@ -10,15 +12,19 @@ type ResultSummaryProps = { result: MeasurementResult; isLarge?: boolean };
 export function ResultSummary({ result, isLarge = false }: ResultSummaryProps) {
   return (
     <Column $gap="xs">
-      <Row>
-        <Fill>
-          <Text variant={isLarge ? 'value' : 'title'}>{formatResultValue(result)}</Text>
-        </Fill>
+      <ValueRow>
+        <Text variant={isLarge ? 'value' : 'title'}>{formatResultValue(result)}</Text>
         {result.kind !== 'calc' && <JudgmentBadge judgment={result.judgment} />}
-      </Row>
+      </ValueRow>
       <Text variant={isLarge && result.kind === 'calc' ? 'body' : 'caption'} color="textSecondary">
         {formatResultContext(result)}
       </Text>
     </Column>
   );
 }
+
+/** The badge wraps before the value does, so that "Y" stays beside its number. */
+const ValueRow = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+`;
