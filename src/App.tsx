@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { KeyboardInsetsProvider } from '@/components/common/KeyboardInsetsProvider';
 import { LoadingState } from '@/components/common/LoadingState';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { createQueryClient } from '@/hooks/queryClient';
@@ -26,7 +27,9 @@ function AppContent() {
           <StartupGate>
             {hasSites => (
               <OverlayHost>
-                <AppNavigator initialTab={hasSites ? 'Measure' : 'Sites'} />
+                <KeyboardInsetsProvider>
+                  <AppNavigator initialTab={hasSites ? 'Measure' : 'Sites'} />
+                </KeyboardInsetsProvider>
               </OverlayHost>
             )}
           </StartupGate>

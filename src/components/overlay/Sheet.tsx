@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -29,7 +29,10 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** The frame of a sheet that `showSheet` mounts. Its container already excludes the keyboard. */
+/**
+ * The frame of a sheet that `showSheet` mounts. Its fields must be plain `TextInput`s: the app root
+ * avoids the keyboard, and a `BottomSheetTextInput` would make the library avoid it again.
+ */
 export function Sheet({
   title,
   hasUnsavedChanges = false,
@@ -41,8 +44,13 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { confirmAction } = useOverlayHost();
   const [containerSize, handleLayout] = useLayoutSize();
-  // The backdrop is inert until then, so that the second tap of a double tap does not close the sheet.
-  const [hasOpened, setHasOpened] = useState(false);
+  const visibleHeight = containerSize?.height ?? 0;
+  // `BottomSheet` moves once for a resized container and again for resized content. Its container
+  // therefore keeps the full height, and the part under the keyboard becomes content padding.
+  const [fullHeight, setFullHeight] = useState(0);
+  if (visibleHeight > fullHeight) {
+    setFullHeight(visibleHeight);
+  }
 
   async function handleCloseRequest() {
     if (!isBusy && (!hasUnsavedChanges || (await confirmAction(DISCARD_DIALOG)))) {
@@ -51,40 +59,49 @@ export function Sheet({
   }
   useBackButton(handleCloseRequest);
 
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      handleCloseRequest();
+    }
+  }
+
   const panelStyle = {
-    maxHeight: containerSize ? containerSize.height - insets.top - spacing.xxl : undefined,
-    paddingBottom: insets.bottom,
+    maxHeight: containerSize ? fullHeight - insets.top - spacing.xxl : undefined,
+    paddingBottom: Math.max(fullHeight - visibleHeight, insets.bottom),
   };
   return (
     <Fill onLayout={handleLayout}>
-      <Backdrop onPress={hasOpened ? handleCloseRequest : undefined} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
-        enableContentPanningGesture={false}
-        enablePanDownToClose={!hasUnsavedChanges && !isBusy}
-        onChange={() => setHasOpened(true)}
-        onClose={onClose}
-      >
-        <BottomSheetView>
-          <View role="dialog" aria-label={title} style={panelStyle}>
-            <TitleBar>
-              <Fill>
-                <Text role="heading" variant="title" numberOfLines={1}>
-                  {title}
-                </Text>
-              </Fill>
-              <IconButton label="Close" icon={X} onPress={handleCloseRequest} />
-            </TitleBar>
-            <ScrollContent>{children}</ScrollContent>
-            {footer ? <ActionBar>{footer}</ActionBar> : null}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      <Backdrop onPress={handleBackdropPress} />
+      <View collapsable={false} style={[styles.container, { minHeight: fullHeight }]}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundStyle={styles.background}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={styles.handleIndicator}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={!hasUnsavedChanges && !isBusy}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View role="dialog" aria-label={title} style={panelStyle}>
+              <TitleBar>
+                <Fill>
+                  <Text role="heading" variant="title" numberOfLines={1}>
+                    {title}
+                  </Text>
+                </Fill>
+                <IconButton label="Close" icon={X} onPress={handleCloseRequest} />
+              </TitleBar>
+              <ScrollContent>{children}</ScrollContent>
+              {footer ? <ActionBar>{footer}</ActionBar> : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </Fill>
   );
 }
@@ -96,6 +113,7 @@ const TitleBar = styled(Row)`
 `;
 
 const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
