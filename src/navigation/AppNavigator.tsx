@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 
+import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { ChecklistRunScreen } from '@/screens/checklists/ChecklistRunScreen';
 import { TemplateEditorScreen } from '@/screens/checklists/TemplateEditorScreen';
 import { TemplatePickerScreen } from '@/screens/checklists/TemplatePickerScreen';
@@ -23,30 +24,39 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export const AppNavigator = memo(({ initialTab }: { initialTab: keyof TabRoutes }) => (
-  <NavigationContainer>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs">{() => <TabNavigator initialTab={initialTab} />}</Stack.Screen>
-      <Stack.Screen name="Calibrate" component={CalibrateScreen} />
-      <Stack.Screen name="Camera" component={CameraScreen} />
-      {/* iOS's back swipe would take over a drag near the left edge of the photo. */}
-      <Stack.Screen
-        name="PhotoEditor"
-        component={PhotoEditorScreen}
-        options={{ gestureEnabled: false }}
-      />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-      <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
-      <Stack.Screen name="MeasurementDetail" component={MeasurementDetailScreen} />
-      <Stack.Screen name="History" component={HistoryScreen} />
-      <Stack.Screen name="Tags" component={TagsScreen} />
-      <Stack.Screen name="Templates" component={TemplatesScreen} />
-      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
-      <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
-      <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
-      <Stack.Screen name="ExportPdf" component={ExportPdfScreen} />
-      <Stack.Screen name="ShareQr" component={ShareQrScreen} />
-      <Stack.Screen name="Scan" component={ScanScreen} />
-    </Stack.Navigator>
-  </NavigationContainer>
-));
+export const AppNavigator = memo(({ initialTab }: { initialTab: keyof TabRoutes }) => {
+  const { blockSecondTap, hideUndoToast } = useOverlayHost();
+
+  function handleStateChange() {
+    blockSecondTap();
+    hideUndoToast();
+  }
+
+  return (
+    <NavigationContainer onStateChange={handleStateChange}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs">{() => <TabNavigator initialTab={initialTab} />}</Stack.Screen>
+        <Stack.Screen name="Calibrate" component={CalibrateScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        {/* iOS's back swipe would take over a drag near the left edge of the photo. */}
+        <Stack.Screen
+          name="PhotoEditor"
+          component={PhotoEditorScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
+        <Stack.Screen name="MeasurementDetail" component={MeasurementDetailScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Tags" component={TagsScreen} />
+        <Stack.Screen name="Templates" component={TemplatesScreen} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+        <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
+        <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
+        <Stack.Screen name="ExportPdf" component={ExportPdfScreen} />
+        <Stack.Screen name="ShareQr" component={ShareQrScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

@@ -95,9 +95,9 @@ test('Delete all data drops the cached settings, the Zero, the held reading and 
     await pressControl(label);
     await phone.streamPose(createFlatPose(2));
   }
-  await pressControl('Settings');
   expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
 
+  await pressControl('Settings');
   await deleteEverything();
 
   await screen.findByText('No sites yet');

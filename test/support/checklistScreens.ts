@@ -11,7 +11,7 @@ import { pressControl, renderApp } from './renderApp';
 export async function pressSeparately(...labels) {
   for (const label of labels) {
     await pressControl(label);
-    // Renders the query results first, since mounting them starts the interval.
+    // A separate step renders the query results, which can start further queries.
     await advanceTime(1);
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   }

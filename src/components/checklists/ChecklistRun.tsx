@@ -1,10 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Chip } from '@/components/common/Chip';
-import { Fill, LIST_CONTENT_STYLE } from '@/components/common/layout';
+import { LIST_CONTENT_STYLE } from '@/components/common/layout';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
@@ -12,21 +11,19 @@ import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { computeProgress } from '@/domain/checklists/progress';
 import { formatDateTime } from '@/domain/records/formatTime';
 import { useDeleteChecklist } from '@/hooks/useChecklists';
+import { useGoBack } from '@/hooks/useGoBack';
 import { colors, spacing } from '@/theme';
 import type { Checklist } from '@/types/checklist';
 
 import { ChecklistItemCard } from './ChecklistItemCard';
 import { ProgressSummary } from './ProgressSummary';
 import { useItemHandlers } from './useItemHandlers';
-import { useTouchDelay } from './useTouchDelay';
 
 export function ChecklistRun({ checklist }: { checklist: Checklist }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { confirmAction, showError } = useOverlayHost();
   const deleteChecklist = useDeleteChecklist();
-  const { touchDelayProps, restartTouchDelay } = useTouchDelay();
-  const { itemHandlers, errorMessage } = useItemHandlers(checklist.siteId, restartTouchDelay);
-  useFocusEffect(restartTouchDelay);
+  const { itemHandlers, errorMessage } = useItemHandlers(checklist.siteId);
 
   async function handleDelete() {
     const isConfirmed = await confirmAction({
@@ -34,9 +31,8 @@ export function ChecklistRun({ checklist }: { checklist: Checklist }) {
       message: `“${checklist.name}” and its marks and notes will be gone for good. The template and linked photos are kept.`,
       confirmLabel: 'Delete checklist',
     });
-    restartTouchDelay();
     if (isConfirmed) {
-      await deleteChecklist(checklist.id).then(navigation.goBack, showError);
+      await deleteChecklist(checklist.id).then(goBack, showError);
     }
   }
 
@@ -49,20 +45,18 @@ export function ChecklistRun({ checklist }: { checklist: Checklist }) {
       <ProgressPanel>
         <ProgressSummary progress={computeProgress(checklist.items)} />
       </ProgressPanel>
-      <Fill {...touchDelayProps}>
-        <FlatList
-          data={checklist.items}
-          initialNumToRender={7}
-          windowSize={7}
-          contentContainerStyle={LIST_CONTENT_STYLE}
-          renderItem={({ item }) => <ChecklistItemCard item={item} {...itemHandlers} />}
-          ListFooterComponent={
-            <Text variant="caption" color="textSecondary" align="center">
-              {`Started ${formatDateTime(checklist.createdAt)} · saves as you go`}
-            </Text>
-          }
-        />
-      </Fill>
+      <FlatList
+        data={checklist.items}
+        initialNumToRender={7}
+        windowSize={7}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        renderItem={({ item }) => <ChecklistItemCard item={item} {...itemHandlers} />}
+        ListFooterComponent={
+          <Text variant="caption" color="textSecondary" align="center">
+            {`Started ${formatDateTime(checklist.createdAt)} · saves as you go`}
+          </Text>
+        }
+      />
     </Screen>
   );
 }

@@ -16,8 +16,6 @@ import { useUpdateChecklistItem } from '@/hooks/useChecklists';
 import { colors, sizes, spacing } from '@/theme';
 import type { ChecklistItem } from '@/types/checklist';
 
-import { useTouchDelay } from './useTouchDelay';
-
 type ItemPhotoPickerProps = { siteId: string; item: ChecklistItem; onClose(): void };
 
 /** A full-screen modal, because the grid cannot be virtualized inside a `Sheet`'s scroll view. */
@@ -25,7 +23,6 @@ export function ItemPhotoPicker({ siteId, item, onClose }: ItemPhotoPickerProps)
   const insets = useSafeAreaInsets();
   const updateItem = useUpdateChecklistItem();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { touchDelayProps } = useTouchDelay();
   useBackButton(onClose);
 
   function handleSelect(photoId: string) {
@@ -52,7 +49,7 @@ export function ItemPhotoPicker({ siteId, item, onClose }: ItemPhotoPickerProps)
         </Fill>
         <IconButton label="Close" icon={X} onPress={onClose} />
       </TitleBar>
-      <Fill {...touchDelayProps}>
+      <Fill>
         <PhotoGrid
           siteId={siteId}
           emptyState={

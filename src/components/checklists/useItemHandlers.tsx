@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { useOverlayHost, type Overlay } from '@/components/overlay/overlayContext';
+import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { getErrorMessage } from '@/domain/text/errorMessage';
 import { useUpdateChecklistItem } from '@/hooks/useChecklists';
 import type { ChecklistItem, ChecklistItemChange, ChecklistItemState } from '@/types/checklist';
@@ -25,10 +25,10 @@ function formatFailures(failures: ItemFailure[]): string | null {
 
 /**
  * Returns referentially stable handlers for `ChecklistItemCard`, and a message that names each item
- * whose last write failed. `onControlsExposed` runs when other controls appear under the finger.
+ * whose last write failed.
  */
-export function useItemHandlers(siteId: string, onControlsExposed: () => void) {
-  const { showSheet, showToast } = useOverlayHost();
+export function useItemHandlers(siteId: string) {
+  const { blockSecondTap, showSheet, showToast } = useOverlayHost();
   const updateItem = useUpdateChecklistItem();
   const [failures, setFailures] = useState<ItemFailure[]>([]);
 
@@ -45,14 +45,6 @@ export function useItemHandlers(siteId: string, onControlsExposed: () => void) {
     }
   }
 
-  const showItemSheet: Overlay['showSheet'] = renderSheet =>
-    showSheet(closeSheet =>
-      renderSheet(() => {
-        onControlsExposed();
-        closeSheet();
-      }),
-    );
-
   const onChangeState = useLatestCallback(
     async (item: ChecklistItem, state: ChecklistItemState) => {
       const isStored = await storeChange(item, { state });
@@ -64,24 +56,19 @@ export function useItemHandlers(siteId: string, onControlsExposed: () => void) {
   );
 
   const onEditNote = useLatestCallback((item: ChecklistItem) =>
-    showItemSheet(closeSheet => <ItemNoteSheet item={item} onClose={closeSheet} />),
+    showSheet(closeSheet => <ItemNoteSheet item={item} onClose={closeSheet} />),
   );
 
   const onLinkPhoto = useLatestCallback((item: ChecklistItem) =>
-    showItemSheet(closeSheet => (
-      <ItemPhotoPicker siteId={siteId} item={item} onClose={closeSheet} />
-    )),
+    showSheet(closeSheet => <ItemPhotoPicker siteId={siteId} item={item} onClose={closeSheet} />),
   );
 
   const onUnlinkPhoto = useLatestCallback(async (item: ChecklistItem) => {
     if (await storeChange(item, { photoId: null })) {
-      onControlsExposed();
+      blockSecondTap();
       showToast({
         message: 'Photo unlinked',
-        onUndo() {
-          onControlsExposed();
-          return updateItem({ id: item.id, photoId: item.photoId });
-        },
+        onUndo: () => updateItem({ id: item.id, photoId: item.photoId }),
       });
     }
   });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useOverlayHost } from '@/components/overlay/overlayContext';
@@ -13,6 +12,7 @@ import {
   validateTemplateName,
 } from '@/domain/checklists/templateValidation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSubmission } from '@/hooks/useSubmission';
 import { useCreateTemplate, useDeleteTemplate, useUpdateTemplate } from '@/hooks/useTemplates';
 import { InvalidFormError } from '@/types/errors';
@@ -24,7 +24,7 @@ export type TemplateFormState = ReturnType<typeof useTemplateForm>;
 
 /** The state and actions of `TemplateForm`. A null `template` creates a new one. */
 export function useTemplateForm(template: ChecklistTemplate | null) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { confirmAction, showError, showToast } = useOverlayHost();
   const createTemplate = useCreateTemplate();
   const updateTemplate = useUpdateTemplate();
@@ -43,7 +43,7 @@ export function useTemplateForm(template: ChecklistTemplate | null) {
   function closeEditor(message: string) {
     releaseGuard();
     showToast({ message });
-    navigation.goBack();
+    goBack();
   }
 
   const submission = useSubmission(async () => {

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { colors, sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -23,15 +23,13 @@ type ScreenProps = {
 
 /** The frame of a screen. Outside the tab navigator it adds the back button and the bottom inset. */
 export function Screen({ title, actions, footer, children }: ScreenProps) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <Frame $topInset={insets.top} $bottomInset={isTab ? 0 : insets.bottom}>
       <HeaderBar $gap="xs" $hasBackButton={!isTab}>
-        {!isTab && (
-          <IconButton label="Go back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
-        )}
+        {!isTab && <IconButton label="Go back" icon={ChevronLeft} onPress={goBack} />}
         <Fill>
           {typeof title === 'string' ? (
             <Text role="heading" variant="title" numberOfLines={1}>

@@ -19,20 +19,11 @@ type SwipeToDeleteProps = {
 /** A swipe to the left reveals a Delete button. Screen readers need an action on the row itself. */
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isDeleteRequestedRef = useRef(false);
   const [isOpen, setIsOpen] = useState(false);
 
   function handlePress() {
-    isDeleteRequestedRef.current = true;
     swipeableRef.current?.close();
-  }
-
-  // Deferred until now, so that the second tap of a double tap cannot land on a confirm button.
-  function handleClosed() {
-    if (isDeleteRequestedRef.current) {
-      isDeleteRequestedRef.current = false;
-      onDelete();
-    }
+    onDelete();
   }
 
   const renderDeleteButton = () => (
@@ -52,7 +43,6 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
-      onSwipeableClose={handleClosed}
     >
       {children(isOpen)}
     </Swipeable>

@@ -8,6 +8,7 @@ import { getErrorMessage } from '@/domain/text/errorMessage';
 import { Dialog } from './Dialog';
 import { OverlayContext, type Overlay, type ToastOptions } from './overlayContext';
 import { Toast } from './Toast';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ModalEntry = { id: string; element: ReactElement };
 
@@ -16,13 +17,16 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const [modals, setModals] = useState<ModalEntry[]>([]);
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
+  const { blockSecondTap, hostProps, touchBlocker } = useDoubleTapGuard();
 
   const overlay = useMemo<Overlay>(() => {
     const showModal: Overlay['showSheet'] = renderModal => {
       const id = createId();
-      const element = renderModal(() =>
-        setModals(entries => entries.filter(entry => entry.id !== id)),
-      );
+      const element = renderModal(() => {
+        blockSecondTap();
+        setModals(entries => entries.filter(entry => entry.id !== id));
+      });
+      blockSecondTap();
       Keyboard.dismiss();
       setToast(null);
       // A double tap requests the same modal twice; the second request is dropped.
@@ -33,6 +37,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     return {
       showSheet: showModal,
       showToast: setToast,
+      blockSecondTap,
+      hideUndoToast: () => setToast(current => (current?.onUndo ? null : current)),
       showError: error => setToast({ message: getErrorMessage(error), isError: true }),
       confirmAction: options =>
         new Promise(resolve =>
@@ -47,11 +53,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           )),
         ),
     };
-  }, []);
+  }, [blockSecondTap]);
 
   return (
     <OverlayContext value={overlay}>
-      <Fill>
+      <Fill {...hostProps}>
         <Fill collapsable={false} aria-hidden={modals.length > 0}>
           {children}
         </Fill>
@@ -66,6 +72,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           </View>
         ))}
         {toast && <Toast toast={toast} onHide={hideToast} />}
+        {touchBlocker}
       </Fill>
     </OverlayContext>
   );

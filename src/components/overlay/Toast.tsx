@@ -20,7 +20,7 @@ type ToastProps = { toast: ToastOptions; onHide(): void };
 export function Toast({ toast, onHide }: ToastProps) {
   const { message, isError = false, onUndo } = toast;
   const insets = useSafeAreaInsets();
-  const { showError } = useOverlayHost();
+  const { blockSecondTap, showError } = useOverlayHost();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -32,6 +32,7 @@ export function Toast({ toast, onHide }: ToastProps) {
   }, [toast, onHide]);
 
   function handleUndo() {
+    blockSecondTap();
     onHide();
     onUndo?.().catch(showError);
   }

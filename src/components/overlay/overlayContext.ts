@@ -22,6 +22,13 @@ export type Overlay = {
    * props are fixed, and the sheet has no route of its own.
    */
   showSheet(renderSheet: (closeSheet: () => void) => ReactElement): void;
+  /**
+   * Call when a tap puts another control under the finger, so that a double tap cannot press it.
+   * Sheets, dialogs, Undo and navigation already do.
+   */
+  blockSecondTap(): void;
+  /** Hides the toast if it offers Undo. */
+  hideUndoToast(): void;
 };
 
 export const DISCARD_DIALOG: DialogOptions = {

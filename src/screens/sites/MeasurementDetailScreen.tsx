@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { useOverlayHost, type DialogOptions } from '@/components/overlay/overlayContext';
 import { EditNotesSheet } from '@/components/records/EditNotesSheet';
 import { MeasurementDetails } from '@/components/records/MeasurementDetails';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useDeleteMeasurement, useMeasurement } from '@/hooks/useMeasurements';
 import type { RouteProps } from '@/navigation/routes';
 import type { Measurement } from '@/types/measurement';
@@ -22,7 +23,8 @@ function buildDeleteDialog({ sequenceNumber, audioPath, photoId }: Measurement):
   };
 }
 
-export function MeasurementDetailScreen({ navigation, route }: RouteProps<'MeasurementDetail'>) {
+export function MeasurementDetailScreen({ route }: RouteProps<'MeasurementDetail'>) {
+  const goBack = useGoBack();
   const query = useMeasurement(route.params.measurementId);
   const measurement = query.data;
   const deleteMeasurement = useDeleteMeasurement();
@@ -31,7 +33,7 @@ export function MeasurementDetailScreen({ navigation, route }: RouteProps<'Measu
   async function confirmDeletion() {
     if (measurement && (await confirmAction(buildDeleteDialog(measurement)))) {
       await deleteMeasurement(measurement);
-      navigation.goBack();
+      goBack();
       showToast({ message: `Deleted #${measurement.sequenceNumber}` });
     }
   }

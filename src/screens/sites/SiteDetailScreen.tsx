@@ -1,6 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import styled from 'styled-components/native';
@@ -18,6 +16,7 @@ import { SiteMeasurements } from '@/components/sites/SiteMeasurements';
 import { SitePhotos } from '@/components/sites/SitePhotos';
 import { SiteSummary } from '@/components/sites/SiteSummary';
 import { useSiteDeletion } from '@/components/sites/useSiteDeletion';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSite } from '@/hooks/useSites';
 import type { RouteProps, TabRoutes } from '@/navigation/routes';
 import { colors, spacing } from '@/theme';
@@ -36,7 +35,7 @@ export function SiteDetailScreen({ navigation, route }: RouteProps<'SiteDetail'>
   const site = query.data;
   const [section, setSection] = useState<Section>('measurements');
   const { showSheet } = useOverlayHost();
-  const requestDeletion = useSiteDeletion(navigation.goBack);
+  const requestDeletion = useSiteDeletion(useGoBack());
   const openTab = (screen: keyof TabRoutes) => navigation.popTo('Tabs', { screen });
 
   function handleEdit() {
@@ -55,13 +54,11 @@ export function SiteDetailScreen({ navigation, route }: RouteProps<'SiteDetail'>
     <Row>
       <FooterButton
         label="Share QR"
-        icon={QrCode}
         variant="secondary"
         onPress={() => navigation.navigate('ShareQr', { siteId })}
       />
       <FooterButton
         label="Export PDF"
-        icon={FileText}
         onPress={() => navigation.navigate('ExportPdf', { siteId })}
       />
     </Row>
