@@ -8,7 +8,7 @@ import { CANCELLATION_PREFIX, createFakeNativeCamera } from './support/fakeNativ
 
 let mockNative;
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ TemporaryDirectoryPath: '/cache' }));
 
 // The library's own JavaScript runs on top of the fake hybrid objects.
 jest.mock('react-native-nitro-modules', () => ({
