@@ -13,6 +13,9 @@ const HERMES_COMPILER_PATH = path.join(
   'hermesc',
 );
 
+/** On Linux, hermes-compiler has only an x86-64 executable. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 function listSourcePaths(sourceMapPath) {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const sourcePaths = sources.map(source => path.relative(PROJECT_DIRECTORY, source));
@@ -34,11 +37,22 @@ function formatFileSize(filePath) {
   return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
 }
 
+function checkBytecode(platform, bundlePath) {
+  if (!HAS_HERMES_COMPILER) {
+    console.log(
+      `${platform}: skipped the Hermes compiler, which does not run on ${process.arch} Linux`,
+    );
+    return;
+  }
+  const bytecodePath = `${bundlePath}.hbc`;
+  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  console.log(`${platform}: Hermes compiles it to ${formatFileSize(bytecodePath)} of bytecode`);
+}
+
 /** Returns the paths of the bundled files, relative to the project directory. */
 export function checkReleaseBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
   runReactNativeScript('cli.js', [
     'bundle',
     `--platform=${platform}`,
@@ -52,9 +66,7 @@ export function checkReleaseBundle(platform, outputDirectory) {
   ]);
   const sourcePaths = listSourcePaths(sourceMapPath);
   assertNoDevelopmentFiles(sourcePaths);
-  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
-  console.log(
-    `${platform}: the release bundle is ${formatFileSize(bytecodePath)} of Hermes bytecode, from ${formatFileSize(bundlePath)} of JavaScript`,
-  );
+  console.log(`${platform}: the release bundle is ${formatFileSize(bundlePath)} of JavaScript`);
+  checkBytecode(platform, bundlePath);
   return sourcePaths;
 }
