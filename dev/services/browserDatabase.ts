@@ -5,7 +5,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlDatabase } from '@/types/sqlDatabase';
 
 import { useSimulation } from '../simulation';
-import { createSqlJsDatabase } from './sqlJsDatabase';
+import { createSqlJsDatabase, exportDatabaseFile } from './sqlJsDatabase';
 
 const DATABASE_KEY = 'database';
 
@@ -20,12 +20,6 @@ export async function openBrowserDatabase(): Promise<SqlDatabase> {
   const database = new Database(await get<Uint8Array>(DATABASE_KEY));
   return createSqlJsDatabase(database, {
     isStorageFull: () => useSimulation.getState().isStorageFull,
-    onCommit() {
-      // `export` reopens the connection, which resets its pragmas.
-      const foreignKeys = database.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
-      const bytes = database.export();
-      database.run(`PRAGMA foreign_keys = ${Number(foreignKeys)}`);
-      return storeDatabaseFile(bytes);
-    },
+    onCommit: () => storeDatabaseFile(exportDatabaseFile(database)),
   });
 }

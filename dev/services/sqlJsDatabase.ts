@@ -8,6 +8,14 @@ type SqlJsOptions = {
   onCommit?(): Promise<void>;
 };
 
+export function exportDatabaseFile(database: Database): Uint8Array {
+  // `export` reopens the connection, which resets its pragmas.
+  const foreignKeys = database.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
+  const bytes = database.export();
+  database.run(`PRAGMA foreign_keys = ${Number(foreignKeys)}`);
+  return bytes;
+}
+
 /** A `SqlDatabase` on sql.js that is as strict as the phone's library. */
 export function createSqlJsDatabase(database: Database, options: SqlJsOptions): SqlDatabase {
   // Like the phone's library, `prepare` compiles only the first statement and rejects `undefined`.

@@ -41,9 +41,9 @@ export type GuideLayer = LineLayer | TextLayer;
 
 export type Layer = GuideLayer | Annotation;
 
-export type FindCenterHandleId = 'topLeft' | 'topRight' | 'bottomRight' | 'bottomLeft' | 'marker';
+type FindCenterHandleId = 'topLeft' | 'topRight' | 'bottomRight' | 'bottomLeft' | 'marker';
 
-export type CheckPlumbHandleId = 'start' | 'end';
+type CheckPlumbHandleId = 'start' | 'end';
 
 export type HandleId = FindCenterHandleId | CheckPlumbHandleId;
 

@@ -43,7 +43,7 @@ export type NewPhotoSource = {
 
 export type EditedPhoto = NewPhotoSource | { type: 'saved'; photo: Photo };
 
-export type PhotoChange = {
+type PhotoChange = {
   photo: Omit<Photo, 'siteId' | 'createdAt'>;
   site: SiteChoice;
   /** Stored as a new measurement linked to the photo. */

@@ -4,6 +4,7 @@ import { deletePhoto } from '@/services/deletePhoto';
 import { deleteSite } from '@/services/deleteSite';
 import { StorageFullError } from '@/types/errors';
 
+import { exportDatabaseFile } from '../../dev/services/sqlJsDatabase';
 import { createFakeFileStore } from '../support/fakeFileStore';
 import { createPopulatedSite, readTables } from '../support/populatedSite';
 import { buildNewMeasurement } from '../support/records';
@@ -145,9 +146,7 @@ describe('deleteAllData', () => {
 
   test('leaves no text in the database file, including text deleted earlier', async () => {
     const listStoredWords = () => {
-      const fileBytes = Buffer.from(services.sqlite.export());
-      // `export` reopens the connection, which resets its pragmas.
-      services.sqlite.run('PRAGMA foreign_keys = ON');
+      const fileBytes = Buffer.from(exportDatabaseFile(services.sqlite));
       return ['Tanaka', 'foreman', 'ridge', 'Doors', 'gate code'].filter(word =>
         fileBytes.includes(word),
       );

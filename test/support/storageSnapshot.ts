@@ -1,6 +1,7 @@
 import { createRecordStore } from '@/database/createRecordStore';
 import { prepareStorage } from '@/services/prepareStorage';
 
+import { exportDatabaseFile } from '../../dev/services/sqlJsDatabase';
 import { createFakeServices } from './fakeServices';
 import { loadTestFonts } from './images';
 import { createTestDatabase } from './testStore';
@@ -9,11 +10,10 @@ const canvasFonts = loadTestFonts();
 
 /** Copies everything that outlasts the process: the database file and the stored files. */
 export function takeSnapshot({ sqlite, fileStore }) {
-  // `export` reopens the connection, which resets its pragmas.
-  const [[foreignKeys]] = sqlite.exec('PRAGMA foreign_keys')[0].values;
-  const databaseBytes = Buffer.from(sqlite.export());
-  sqlite.run(`PRAGMA foreign_keys = ${foreignKeys}`);
-  return { databaseBytes, files: new Map(fileStore.files) };
+  return {
+    databaseBytes: Buffer.from(exportDatabaseFile(sqlite)),
+    files: new Map(fileStore.files),
+  };
 }
 
 /** The services of a new process on a copy of the snapshot, before start-up. */
