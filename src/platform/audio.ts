@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 
 import { createId } from '@/domain/records/identity';
@@ -6,8 +7,12 @@ import type { Audio } from '@/types/audio';
 import { convertPathToUri, TEMPORARY_DIRECTORY_PATH } from './filePaths';
 import { fileStore } from './fileStore';
 
-/** Mono AAC at 44.1 kHz, about 1 MB for two minutes. The default is stereo at 192 kbit/s. */
-const RECORDING_FORMAT: AudioSet = { AudioQuality: 'medium', AudioEncodingBitRate: 64_000 };
+/**
+ * Android records mono AAC, about 1 MB for two minutes. An iOS release build can corrupt an
+ * `AudioSet` and then fail to record (mrousavy/nitro#1319), so iOS uses the default of 192 kbit/s.
+ */
+const RECORDING_FORMAT: AudioSet | undefined =
+  Platform.OS === 'android' ? { AudioQuality: 'medium', AudioEncodingBitRate: 64_000 } : undefined;
 
 const PROGRESS_INTERVAL_S = 0.1;
 

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createFakeNativeFileSystem } from './support/fakeNativeFileSystem';
 import { createFakeNativeSound } from './support/fakeNativeSound';
 import { loadAdapter, PLATFORMS } from './support/loadAdapter';
@@ -6,6 +8,10 @@ const RECORDING_PATH_PATTERNS = {
   android: /^\/data\/user\/0\/app\.shinzumi\/cache\/[\w-]+\.m4a$/,
   ios: /^\/private\/var\/.+\/tmp\/[\w-]+\.m4a$/,
 };
+const EXPECTED_FORMATS = {
+  android: { AudioQuality: 'medium', AudioEncodingBitRate: 64_000 },
+  ios: undefined,
+};
 const MEMO_PATH = '/data/audio/memo.m4a';
 
 let mockSound;
@@ -13,8 +19,6 @@ let mockSound;
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => mockSound },
 }));
-
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 
 function setUpAudio(platform) {
   const { nativeModule, files } = createFakeNativeFileSystem(platform);
@@ -31,14 +35,14 @@ function setUpAudio(platform) {
 }
 
 describe.each(PLATFORMS)('audio on %s', platform => {
-  test('records mono AAC to a plain path in the temporary directory', async () => {
+  test('records to a plain temporary path, with format options on Android only', async () => {
     const { audio, sound, listener } = setUpAudio(platform);
 
     await audio.startRecording(listener);
 
     expect(sound.startRecorder).toHaveBeenCalledWith(
       expect.stringMatching(RECORDING_PATH_PATTERNS[platform]),
-      { AudioQuality: 'medium', AudioEncodingBitRate: 64_000 },
+      EXPECTED_FORMATS[platform],
     );
   });
 
