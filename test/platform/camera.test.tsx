@@ -5,29 +5,15 @@ import { Platform } from 'react-native';
 import { camera } from '@/platform/camera';
 
 import { CANCELLATION_PREFIX, createFakeNativeCamera } from './support/fakeNativeCamera';
+import { PLATFORMS } from './support/loadAdapter';
 
 let mockNative;
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ TemporaryDirectoryPath: '/cache' }));
 
-// The library's own JavaScript runs on top of the fake hybrid objects.
-jest.mock('react-native-nitro-modules', () => ({
-  callback: handler => handler,
-  getHostComponent: name => name,
-  NitroModules: {
-    createHybridObject: () => ({
-      createDeviceFactory: async () => ({
-        cameraDevices: [],
-        addOnCameraDevicesChangedListener: jest.fn(),
-        getDefaultCamera: position =>
-          position === 'back' ? mockNative.hardware.device : undefined,
-      }),
-      createCameraSession: () => mockNative.factory.createCameraSession(),
-      createPreviewOutput: () => mockNative.factory.createPreviewOutput(),
-      createPhotoOutput: options => mockNative.factory.createPhotoOutput(options),
-    }),
-  },
-}));
+jest.mock('react-native-nitro-modules', () =>
+  require('./support/fakeNativeCamera').createFakeNitroModules(() => mockNative),
+);
 
 /** The native orientation that makes a photo upright, by quarter turn. */
 const UPRIGHT_ORIENTATIONS = {
@@ -55,7 +41,7 @@ async function renderPreview(overrides = {}) {
   };
 }
 
-describe.each(['android', 'ios'])('camera on %s', platform => {
+describe.each(PLATFORMS)('camera on %s', platform => {
   let hardware;
 
   beforeEach(() => {
@@ -146,7 +132,7 @@ describe.each(['android', 'ios'])('camera on %s', platform => {
     expect(onUnavailable).toHaveBeenCalledTimes(1);
   });
 
-  test('stays available after a superseded zoom or a visit to the background', async () => {
+  test('stays available after a superseded zoom or a background interruption', async () => {
     const { onUnavailable } = await renderPreview();
 
     mockNative.listeners.Error(

@@ -1,40 +1,27 @@
-import { randomBytes } from 'node:crypto';
-
 import { renderAsync, screen } from '@testing-library/react-native';
 import { AppRegistry, NativeModules } from 'react-native';
 
 import { readProjectFile } from '../project/support/projectFiles';
 import { pressControl, typeText } from '../support/renderApp';
+import { createFakeNativeCamera, createFakeNitroModules } from './support/fakeNativeCamera';
 import { createFakeNativeFileSystem } from './support/fakeNativeFileSystem';
 import { createFakeNativeSensor } from './support/fakeNativeSensor';
 import { createFakeNativeSqlite } from './support/fakeNativeSqlite';
 
-const mockHybridObjects = {
-  CameraFactory: {
-    createDeviceFactory: async () => ({
-      cameraDevices: [],
-      addOnCameraDevicesChangedListener: jest.fn(),
-    }),
-  },
-};
-
-jest.mock('react-native-nitro-modules', () => ({
-  callback: handler => handler,
-  getHostComponent: name => name,
-  NitroModules: { createHybridObject: name => mockHybridObjects[name] },
-}));
-
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
+// Jest resolves the iOS variant of each file.
 beforeAll(async () => {
-  // Hermes has no `crypto`, so the entry point must install one.
   delete globalThis.crypto;
-  mockHybridObjects.NitroSQLite = (await createFakeNativeSqlite()).hybridObject;
+  const nativeCamera = createFakeNativeCamera('ios');
+  const { hybridObject } = await createFakeNativeSqlite();
+  jest.doMock('react-native-nitro-modules', () =>
+    createFakeNitroModules(() => nativeCamera, { NitroSQLite: hybridObject }),
+  );
   Object.assign(NativeModules, {
     ReactNativeFs: createFakeNativeFileSystem('ios').nativeModule,
     RNSensorsAccelerometer: createFakeNativeSensor('ios', 'RNSensorsAccelerometer', true),
     RNSensorsGravity: createFakeNativeSensor('ios', 'RNSensorsGravity', true),
-    RNGetRandomValues: { getRandomBase64: byteCount => randomBytes(byteCount).toString('base64') },
     RNShare: { getConstants: () => ({}) },
     // These must exist at import, and are not called during launch.
     HtmlToPdf: {},
@@ -53,6 +40,10 @@ test.each([
   const [[componentName]] = registerComponent.mock.calls;
 
   expect(readProjectFile(sourcePath)).toContain(`${declaration} "${componentName}"`);
+});
+
+test('the entry point installs crypto.getRandomValues, which uuid needs on Hermes', () => {
+  expect(globalThis.crypto?.getRandomValues).toEqual(expect.any(Function));
 });
 
 test('the entry point launches on the native adapters and stores a first site', async () => {

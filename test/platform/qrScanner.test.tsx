@@ -8,25 +8,9 @@ import { createFakeNativeCamera } from './support/fakeNativeCamera';
 
 let mockNative;
 
-// The JavaScript of both libraries runs on top of the fake hybrid objects.
-jest.mock('react-native-nitro-modules', () => ({
-  callback: handler => handler,
-  getHostComponent: name => name,
-  NitroModules: {
-    createHybridObject: () => ({
-      createDeviceFactory: async () => ({
-        cameraDevices: [],
-        addOnCameraDevicesChangedListener: jest.fn(),
-        getDefaultCamera: () => mockNative.hardware.device,
-      }),
-      createCameraSession: () => mockNative.factory.createCameraSession(),
-      createPreviewOutput: () => mockNative.factory.createPreviewOutput(),
-      createZoomGestureController: () => ({}),
-      createObjectOutput: options => mockNative.createObjectOutput(options),
-      createBarcodeScannerOutput: options => mockNative.createBarcodeScannerOutput(options),
-    }),
-  },
-}));
+jest.mock('react-native-nitro-modules', () =>
+  require('./support/fakeNativeCamera').createFakeNitroModules(() => mockNative),
+);
 
 /** Each platform has only its own output. A code that is not text has an undefined value. */
 const OUTPUT_FACTORIES = {

@@ -73,7 +73,7 @@ describe.each(PLATFORMS)('sensorSource on %s', platform => {
   });
 
   test.each(['accelerometer', 'gravity'])(
-    'tells every %s subscriber when there is no sensor',
+    'notifies every %s subscriber when there is no sensor',
     async kind => {
       const { addSubscriber } = setUpSensors(platform, {
         hasAccelerometer: false,

@@ -17,7 +17,7 @@ const NATIVE_ORIENTATIONS = {
 export const CANCELLATION_PREFIX =
   'androidx.camera.core.CameraControl$OperationCanceledException: ';
 
-/** The `CameraFactory` hybrid object of react-native-vision-camera, and the hardware behind it. */
+/** The session and photo output of react-native-vision-camera, and the hardware behind them. */
 export function createFakeNativeCamera(platform) {
   const listeners = {};
   const hardware = {
@@ -72,10 +72,8 @@ export function createFakeNativeCamera(platform) {
     };
   }
 
-  const factory = {
-    createCameraSession: async () => session,
-    createPreviewOutput: () => ({}),
-    createPhotoOutput: ({ containerFormat, targetResolution }) => ({
+  function createPhotoOutput({ containerFormat, targetResolution }) {
+    return {
       outputOrientation: 'up',
       async capturePhotoToFile(_settings, callbacks) {
         if (hardware.captureError) {
@@ -93,7 +91,33 @@ export function createFakeNativeCamera(platform) {
         callbacks.onDidCapturePhoto?.();
         return { filePath: hardware.photo.path };
       },
+    };
+  }
+
+  return { createPhotoOutput, session, listeners, hardware };
+}
+
+/**
+ * A mock of react-native-nitro-modules, so that the camera libraries' own JavaScript runs. They
+ * create their hybrid objects at import, so each call is forwarded to the current `getNative()`.
+ */
+export function createFakeNitroModules(getNative, otherHybridObjects = {}) {
+  const cameraFactory = {
+    createDeviceFactory: async () => ({
+      cameraDevices: [],
+      addOnCameraDevicesChangedListener: jest.fn(),
+      getDefaultCamera: position => (position === 'back' ? getNative().hardware.device : undefined),
     }),
+    createCameraSession: async () => getNative().session,
+    createPreviewOutput: () => ({}),
+    createZoomGestureController: () => ({}),
+    createPhotoOutput: options => getNative().createPhotoOutput(options),
+    createObjectOutput: options => getNative().createObjectOutput(options),
+    createBarcodeScannerOutput: options => getNative().createBarcodeScannerOutput(options),
   };
-  return { factory, session, listeners, hardware };
+  return {
+    callback: handler => handler,
+    getHostComponent: name => name,
+    NitroModules: { createHybridObject: name => otherHybridObjects[name] ?? cameraFactory },
+  };
 }
