@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createFakeServices } from '../support/fakeServices';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
@@ -65,4 +66,17 @@ test('closing with typed text asks first', async () => {
   await pressControl('Close');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a tap on the backdrop dismisses the keyboard before it closes the sheet', async () => {
+  const backdrop = screen.getByTestId('backdrop', { includeHiddenElements: true });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  await fireEventAsync.press(backdrop);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Site name')).toBeOnTheScreen();
+
+  await fireEventAsync.press(backdrop);
+  expect(screen.queryByLabelText('Site name')).toBeNull();
 });

@@ -6,6 +6,7 @@ import { colors } from '@/theme';
 export function Backdrop({ onPress }: { onPress?(): void }) {
   return (
     <Pressable
+      testID="backdrop"
       aria-hidden
       focusable={false}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
