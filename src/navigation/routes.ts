@@ -12,7 +12,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type PhotoEditorSource = { type: 'saved'; photoId: string } | NewPhotoSource;
+type PhotoEditorSource = { type: 'saved'; photoId: string } | NewPhotoSource;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

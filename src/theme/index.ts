@@ -15,7 +15,6 @@ export const colors = {
   onPrimary: '#FFFFFF',
   /** Never used near a reading, where red means NG. */
   accent: '#B20000',
-  accentTint: '#FFE5E5',
   ok: '#047857',
   okTint: '#D1FAE5',
   okOnImage: '#22E584',

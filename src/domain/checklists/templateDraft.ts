@@ -4,7 +4,7 @@ import type { TemplateFields } from '@/types/template';
 import { hasLineBreak, isBlank, splitItemText } from './itemText';
 
 /** The template editor's state. Its one item field edits the selected item, or else a new one. */
-export type TemplateDraft = TemplateFields & {
+type TemplateDraft = TemplateFields & {
   newItemText: string;
   selectedIndex: number | null;
   /** The item to keep scrolled into view. */

@@ -50,7 +50,7 @@ export function formatOffsetBasis({
 }
 
 /** "Left edge · Zeroed +1.2°". */
-export function formatReadingMethod(method: ReadingMethod): string {
+function formatReadingMethod(method: ReadingMethod): string {
   return `${PLACEMENT_LABELS[method.placement]} · ${formatOffsetBasis(method)}`;
 }
 

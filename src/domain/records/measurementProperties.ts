@@ -3,7 +3,7 @@ import type { AngleResult, LevelResult, Measurement, ReadingMethod } from '@/typ
 import { formatDegrees, formatSignedDegrees } from './formatDegrees';
 import { formatDateTime } from './formatTime';
 
-export type Property = { label: string; value: string };
+type Property = { label: string; value: string };
 
 /** Level is always judged against 0°. An imported record's target is unknown. */
 export function formatTarget(result: AngleResult | LevelResult): string {

@@ -17,7 +17,7 @@ export function validateTagText(tagText: string): string | null {
 }
 
 /** Keeps the first spelling of each label. */
-export function removeDuplicateLabels(labels: string[]): string[] {
+function removeDuplicateLabels(labels: string[]): string[] {
   return labels.filter(
     (label, index) => labels.findIndex(other => isSameText(label, other)) === index,
   );
