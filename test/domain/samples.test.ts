@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   appendSample,
   computeMeanUpVector,
@@ -10,6 +12,24 @@ import { createSample, createSamples } from '../support/samples';
 
 const LEVEL = createFlatPose();
 const TILTED = createFlatPose(5);
+
+/** 500 buffers of the X tilt `getTiltDeg(t)`, with seeded uniform noise on X and Y. */
+function createNoisyBuffers(intervalMs, amplitudeDeg, getTiltDeg = () => 0) {
+  const length = Math.ceil(400 / intervalMs);
+  const noiseDeg = fc
+    .noBias(fc.integer({ min: -100, max: 100 }))
+    .map(percent => (percent / 100) * amplitudeDeg);
+  const noiseSeries = fc.array(fc.tuple(noiseDeg, noiseDeg), {
+    minLength: length,
+    maxLength: length,
+  });
+  return fc.sample(noiseSeries, { seed: 1, numRuns: 500 }).map(series =>
+    series.map(([xDeg, yDeg], index) => {
+      const t = index * intervalMs;
+      return createSample(createFlatPose(getTiltDeg(t) + xDeg, yDeg), t);
+    }),
+  );
+}
 
 describe('computeMeanUpVector', () => {
   test.each([5, 20, 66])('averages the last 200 ms at a sample interval of %d ms', intervalMs => {
@@ -82,6 +102,29 @@ describe('isReadingSettled', () => {
 
     expect(isReadingStable(samples)).toBe(true);
     expect(isReadingSettled(samples)).toBe(false);
+  });
+
+  describe.each([
+    [67, 0.25],
+    [20, 0.5],
+  ])('at a sample interval of %d ms with noise of ±%d°', (intervalMs, amplitudeDeg) => {
+    test('is true for more than 70% of the stable readings', () => {
+      const stableBuffers = createNoisyBuffers(intervalMs, amplitudeDeg).filter(isReadingStable);
+
+      expect(stableBuffers.filter(isReadingSettled).length / stableBuffers.length).toBeGreaterThan(
+        0.7,
+      );
+    });
+
+    test('is never true for a knock that straddles the windows', () => {
+      const getKnockDeg = t => (t >= 130 && t < 260 ? 3 : 0);
+      const stableBuffers = createNoisyBuffers(intervalMs, amplitudeDeg, getKnockDeg).filter(
+        isReadingStable,
+      );
+
+      expect(stableBuffers).not.toEqual([]);
+      expect(stableBuffers.filter(isReadingSettled)).toEqual([]);
+    });
   });
 });
 

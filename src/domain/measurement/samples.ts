@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/math/numbers';
 import { addVectors, computeAngleBetweenDeg, normalizeVector } from '@/domain/math/vectors';
 import type { Vector3 } from '@/types/geometry';
 import type { SensorSample } from '@/types/sensor';
@@ -6,7 +7,9 @@ export const AVERAGE_WINDOW_MS = 200;
 /** Without a valid sample for this long there is no reading. */
 export const SAMPLE_TIMEOUT_MS = 1000;
 const STABILITY_TOLERANCE_DEG = 0.15;
-const HALF_WINDOW_TOLERANCE_DEG = STABILITY_TOLERANCE_DEG / 2;
+const MIN_HALF_WINDOW_TOLERANCE_DEG = STABILITY_TOLERANCE_DEG / 2;
+/** With Gaussian noise, 95% of half-window differences are within this multiple of the estimate. */
+const NOISE_COVERAGE_FACTOR = 2.4;
 
 export function isFiniteSample({ x, y, z, t }: SensorSample): boolean {
   return Number.isFinite(x + y + z + t);
@@ -78,8 +81,24 @@ export function isReadingStable(samples: SensorSample[]): boolean {
 }
 
 /**
+ * The noise left in the mean of `samples`. It is estimated from the median angle between a sample
+ * and the mean of its two neighbors, which neither a steady movement nor a short knock raises.
+ */
+function estimateNoiseDeg(samples: SensorSample[]): number {
+  const deviationsDeg = samples
+    .flatMap((sample, index) => {
+      const [previous, next] = [samples[index - 1], samples[index + 1]];
+      return previous && next ? [computeAngleBetweenDeg(sample, addVectors(previous, next))] : [];
+    })
+    .sort((a, b) => a - b);
+  const medianDeg = deviationsDeg[Math.floor(deviationsDeg.length / 2)] ?? 0;
+  return medianDeg / Math.sqrt(samples.length);
+}
+
+/**
  * True when the reading is stable and its newer half agrees with it. Stability alone is not
  * enough for a record: a knock that straddles the two windows shifts both by the same angle.
+ * The tolerance grows with the noise, or a slow or noisy sensor would rarely meet it.
  */
 export function isReadingSettled(samples: SensorSample[]): boolean {
   const mean = computeMeanUpVector(samples);
@@ -87,5 +106,10 @@ export function isReadingSettled(samples: SensorSample[]): boolean {
   if (!mean || !newerHalfMean || !isReadingStable(samples)) {
     return false;
   }
-  return computeAngleBetweenDeg(mean, newerHalfMean) <= HALF_WINDOW_TOLERANCE_DEG;
+  const toleranceDeg = clampValue(
+    NOISE_COVERAGE_FACTOR * estimateNoiseDeg(selectValidSamples(samples)),
+    MIN_HALF_WINDOW_TOLERANCE_DEG,
+    STABILITY_TOLERANCE_DEG,
+  );
+  return computeAngleBetweenDeg(mean, newerHalfMean) <= toleranceDeg;
 }
