@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { computeNeedleFraction } from '@/domain/measurement/dial';
 import type { Direction } from '@/domain/measurement/direction';
-import { computeDialScale, computeNeedleFraction } from '@/domain/measurement/gauge';
-import { computeInclinationDeg } from '@/domain/measurement/reading';
 import { isReadoutOk, type ContactResult } from '@/domain/measurement/readout';
 import type { ReadoutState, ReadoutStore } from '@/stores/readoutStore';
 import { colors, judgmentColors } from '@/theme';
 import type { AngleResult } from '@/types/measurement';
+import type { Placement } from '@/types/reading';
 
 import { computeDialRotationDeg, DialMarkings } from './DialMarkings';
 import { GaugeFace } from './GaugeFace';
@@ -23,20 +23,21 @@ function selectNeedleRotationDeg({ readout, tilt }: ReadoutState): number {
   if (readout.status !== 'ready' || readout.result.kind !== 'angle') {
     return 0;
   }
-  const scale = computeDialScale(readout.result.targetDeg, readout.result.thresholdDeg);
-  const angleDeg = computeInclinationDeg(tilt, readout.placement);
-  return computeDialRotationDeg(computeNeedleFraction(angleDeg, scale, isReadoutOk(readout)));
+  const { targetDeg, thresholdDeg } = readout.result;
+  const options = { placement: readout.placement, targetDeg, thresholdDeg };
+  return computeDialRotationDeg(computeNeedleFraction(tilt, options, isReadoutOk(readout)));
 }
 
 type AngleDialProps = {
   store: ReadoutStore;
   size: number;
+  placement: Placement;
   result: AngleResult & ContactResult;
   direction: Direction | null;
 };
 
 /** A needle on a scale with the target band, around an arrow in the direction of fall. */
-export function AngleDial({ store, size, result, direction }: AngleDialProps) {
+export function AngleDial({ store, size, placement, result, direction }: AngleDialProps) {
   const rotationDeg = useGaugeValue(store, selectNeedleRotationDeg);
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotationDeg.get().toFixed(2)}deg` }],
@@ -45,7 +46,11 @@ export function AngleDial({ store, size, result, direction }: AngleDialProps) {
   return (
     <View>
       <GaugeFace size={size}>
-        <DialMarkings targetDeg={result.targetDeg} thresholdDeg={result.thresholdDeg} />
+        <DialMarkings
+          placement={placement}
+          targetDeg={result.targetDeg}
+          thresholdDeg={result.thresholdDeg}
+        />
         <Circle r={HUB_RADIUS} fill={colors.surfaceMuted} stroke={needleColor} strokeWidth={3} />
         {direction ? (
           <Path

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { BUBBLE_RADIUS, computeBubblePosition, RING_RADIUS } from '@/domain/measurement/gauge';
+import { BUBBLE_RADIUS, computeBubblePosition, RING_RADIUS } from '@/domain/measurement/bubble';
 import { isReadoutOk } from '@/domain/measurement/readout';
 import type { ReadoutState, ReadoutStore } from '@/stores/readoutStore';
 import { colors, judgmentColors } from '@/theme';

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { Path, Text } from 'react-native-svg';
 
-import { roundToTenth } from '@/domain/math/numbers';
 import {
   computeDialScale,
   computeScaleFraction,
+  formatEndLabels,
   type AngleRange,
-} from '@/domain/measurement/gauge';
+  type DialOptions,
+} from '@/domain/measurement/dial';
 import { colors, fonts } from '@/theme';
 
 import { buildArcPath, buildTickPath } from './gaugePaths';
@@ -16,7 +17,7 @@ const TICKS = { sweepDeg: SWEEP_DEG, outerRadius: 93 };
 const MINOR_TICK_PATH = buildTickPath({ ...TICKS, intervalCount: 50, innerRadius: 86 });
 const MAJOR_TICK_PATH = buildTickPath({ ...TICKS, intervalCount: 10, innerRadius: 79 });
 const LABEL_PROPS = {
-  y: 68,
+  y: 66,
   fill: colors.textSecondary,
   fontFamily: fonts.semiBold,
   fontSize: 16,
@@ -28,11 +29,10 @@ export function computeDialRotationDeg(fraction: number): number {
   return (fraction - 0.5) * SWEEP_DEG;
 }
 
-type DialMarkingsProps = { targetDeg: number | null; thresholdDeg: number };
-
-/** The target band, the ticks, and the angles at the two ends of the scale. */
-export const DialMarkings = memo(({ targetDeg, thresholdDeg }: DialMarkingsProps) => {
-  const scale = computeDialScale(targetDeg, thresholdDeg);
+/** The target band, the ticks, and the labels at the two ends of the scale. */
+export const DialMarkings = memo((options: DialOptions) => {
+  const scale = computeDialScale(options);
+  const [leftLabel, rightLabel] = formatEndLabels(options);
   const computeRotationDeg = (angleDeg: number) =>
     computeDialRotationDeg(computeScaleFraction(angleDeg, scale));
   const buildBandPath = ({ minimumDeg, maximumDeg }: AngleRange, radius: number) =>
@@ -57,8 +57,12 @@ export const DialMarkings = memo(({ targetDeg, thresholdDeg }: DialMarkingsProps
       )}
       <Path d={MINOR_TICK_PATH} stroke={colors.borderStrong} strokeWidth={0.75} />
       <Path d={MAJOR_TICK_PATH} stroke={colors.primary} strokeWidth={1.5} />
-      <Text x={-40} {...LABEL_PROPS}>{`${roundToTenth(scale.minimumDeg)}°`}</Text>
-      <Text x={42} {...LABEL_PROPS}>{`${roundToTenth(scale.maximumDeg)}°`}</Text>
+      <Text x={-35} {...LABEL_PROPS}>
+        {leftLabel}
+      </Text>
+      <Text x={35} {...LABEL_PROPS}>
+        {rightLabel}
+      </Text>
     </>
   );
 });

@@ -11,11 +11,12 @@ import { BubbleLevel } from './BubbleLevel';
 import { FIGURE_HEIGHT, FIGURE_WIDTH, SideFigures } from './SideFigures';
 
 /** The largest gauge that leaves room for the figures, either beside it or above it. */
-function computeGaugeSize({ width, height }: LayoutSize): number {
-  return Math.max(
-    Math.min(width - 2 * FIGURE_WIDTH, height),
-    Math.min(width, height - FIGURE_HEIGHT),
-  );
+function computeGaugeLayout({ width, height }: LayoutSize) {
+  const sizeBesideFigures = Math.min(width - 2 * FIGURE_WIDTH, height);
+  const sizeBelowFigures = Math.min(width, height - FIGURE_HEIGHT);
+  return sizeBesideFigures >= sizeBelowFigures
+    ? { size: sizeBesideFigures, top: 0 }
+    : { size: sizeBelowFigures, top: FIGURE_HEIGHT };
 }
 
 type GaugeRowProps = { store: ReadoutStore; readout: ReadyReadout };
@@ -23,18 +24,27 @@ type GaugeRowProps = { store: ReadoutStore; readout: ReadyReadout };
 /** The mode's gauge, in whatever space is left, with a figure in each upper corner. */
 export function GaugeRow({ store, readout }: GaugeRowProps) {
   const [layoutSize, handleLayout] = useLayoutSize();
-  const { result } = readout;
+  const layout = layoutSize && computeGaugeLayout(layoutSize);
+  const { placement, result } = readout;
   const renderGauge = (size: number) =>
     result.kind === 'level' ? (
       <BubbleLevel store={store} size={size} judgment={result.judgment} />
     ) : (
-      <AngleDial store={store} size={size} result={result} direction={computeDirection(readout)} />
+      <AngleDial
+        store={store}
+        size={size}
+        placement={placement}
+        result={result}
+        direction={computeDirection(readout)}
+      />
     );
   return (
     <Fill onLayout={handleLayout}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.gauge]}>
-        {layoutSize && renderGauge(computeGaugeSize(layoutSize))}
-      </View>
+      {layout && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.gauge, { top: layout.top }]}>
+          {renderGauge(layout.size)}
+        </View>
+      )}
       <SideFigures readout={readout} />
     </Fill>
   );

@@ -3,7 +3,7 @@ import { convertToDegrees, convertToRadians } from '@/domain/math/angles';
 import type { ReadyReadout } from './readout';
 
 /** `arrowDeg` is clockwise from the top of the turned readout. */
-const DIRECTIONS = {
+export const DIRECTIONS = {
   away: { arrowDeg: 0, label: 'Away' },
   right: { arrowDeg: 90, label: 'Right' },
   toward: { arrowDeg: 180, label: 'To you' },
