@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFlatPose, createUprightPose } from '../../dev/poses';
 import { expectReading, openMeasure, QUICK_SAVE_LABEL } from '../support/measureScreen';
@@ -82,3 +82,19 @@ test('a change of face applies to the held digits and badge', async () => {
   await pressControl('Edge');
   expectReading('88.0°', 'NG');
 });
+
+test.each(['Take anyway', 'Cancel'])(
+  '%s blocks a second tap on the button that replaces it',
+  async label => {
+    await phone.streamPose(createFlatPose());
+    await pressControl('Hold');
+    await phone.streamDrift(1100);
+
+    await fireEventAsync(screen.getByLabelText(label), 'startShouldSetResponderCapture', {
+      nativeEvent: { pageX: 280, pageY: 500 },
+    });
+    await pressControl(label);
+
+    expect(screen.getByTestId('touch-blocker')).toHaveStyle({ left: 280, top: 500 });
+  },
+);

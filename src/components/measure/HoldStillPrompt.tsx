@@ -3,11 +3,19 @@ import styled from 'styled-components/native';
 import { Chip } from '@/components/common/Chip';
 import { Fill, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
+import { useOverlayHost } from '@/components/overlay/overlayContext';
 import type { StableCapture } from '@/hooks/useStableCapture';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 /** Shown once `capture` is overdue. It has a button's height, so that it can replace a row of them. */
 export function HoldStillPrompt({ capture }: { capture: StableCapture }) {
+  const { blockSecondTap } = useOverlayHost();
+
+  function handleAnswer(endCapture: () => void) {
+    blockSecondTap();
+    endCapture();
+  }
+
   if (!capture.isOverdue) {
     return null;
   }
@@ -18,8 +26,12 @@ export function HoldStillPrompt({ capture }: { capture: StableCapture }) {
           Hold still…
         </Text>
       </Fill>
-      <Chip label="Cancel" onPress={capture.cancelCapture} />
-      <Chip label="Take anyway" tone="selected" onPress={capture.forceCapture} />
+      <Chip label="Cancel" onPress={() => handleAnswer(capture.cancelCapture)} />
+      <Chip
+        label="Take anyway"
+        tone="selected"
+        onPress={() => handleAnswer(capture.forceCapture)}
+      />
     </Container>
   );
 }
