@@ -1,19 +1,9 @@
 import { expectFigure, openCalculator } from './support/calc';
+import { expectUnobscured } from './support/expectUnobscured';
 import { openApp } from './support/openApp';
 import { fillField, SMALL_SCREEN } from './support/phone';
 
 const HEIGHT_ABOVE_KEYBOARD = 360;
-
-/** Waits until the element is the hit target at its top and bottom edges; fails on timeout. */
-function expectUnobscured(page, selector) {
-  return page.waitForFunction(query => {
-    const element = document.querySelector(query);
-    const { x, width, top, bottom } = element.getBoundingClientRect();
-    return [top + 2, bottom - 2].every(y =>
-      element.contains(document.elementFromPoint(x + width / 2, y)),
-    );
-  }, selector);
-}
 
 /** Types `lossText` into Material's last field, then shrinks the viewport as the keyboard does. */
 async function openKeyboardOnLoss(lossText) {

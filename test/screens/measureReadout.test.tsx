@@ -97,6 +97,14 @@ test('the calibration invitation blocks nothing, and its dismissal is stored', a
   expect((await services.recordStore.getSettings()).isCalibrationPromptDismissed).toBe(true);
 });
 
+test('the calibration invitation is not shown on an edge', async () => {
+  const { streamPose } = await openMeasure(ANGLE_MODE);
+  await streamPose(createEdgePose('left'));
+
+  expectReading('0.0°', 'OK');
+  expect(screen.queryByLabelText('Calibrate')).toBeNull();
+});
+
 test('the phone vibrates once when the reading settles on OK', async () => {
   const { streamPose, services } = await openMeasure();
   await streamPose(createFlatPose(3));

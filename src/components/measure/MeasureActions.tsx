@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
 import { Fill, Row } from '@/components/common/layout';
+import { Text } from '@/components/common/Text';
 import { useDayStart } from '@/hooks/useDayStart';
 import type { LiveReading } from '@/hooks/useLiveReading';
 import { useLatestReading } from '@/hooks/useMeasurements';
@@ -56,7 +57,15 @@ export function MeasureActions({ liveReading, isActive }: MeasureActionsProps) {
               disabled={isDisabled('zero')}
             />
           </Fill>
-          <Fill>{latestReading && saveButton}</Fill>
+          <Fill>
+            {latestReading ? (
+              saveButton
+            ) : (
+              <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+                Place phone on the work
+              </Text>
+            )}
+          </Fill>
           <Fill>
             <Button
               label="Hold"

@@ -4,6 +4,7 @@ import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/layout';
 import { BLOCKED_HINTS, getSlopeAdvice } from '@/domain/measurement/formatReadout';
+import { isFlatPlacement } from '@/domain/measurement/placement';
 import type { Readout } from '@/domain/measurement/readout';
 import { PLACEMENT_LABELS } from '@/domain/records/formatMeasurement';
 import type { LiveReading } from '@/hooks/useLiveReading';
@@ -45,9 +46,10 @@ export function PlacementStatus({ liveReading, readout, invitation }: PlacementS
 
   const title = PLACEMENT_LABELS[readout.placement];
   const warning = holdWarning ?? getSlopeAdvice(readout);
-  if (invitation && warning === null && !faceControl) {
+  // On an edge the strip is turned, and too short for the invitation's two controls.
+  if (invitation && warning === null && isFlatPlacement(placement)) {
     return (
-      <StatusStrip placement={placement} title={title} detail="Your phone may be 1° out">
+      <StatusStrip placement={placement} title={title} detail="May read 1° out">
         <Row $gap="xs">
           <Chip label="Calibrate" onPress={invitation.onAccept} />
           <IconButton label="Not now" icon={X} onPress={invitation.onDismiss} />

@@ -1,5 +1,4 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { JudgmentBadge } from '@/components/common/JudgmentBadge';
@@ -9,7 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { formatReadoutSlope, formatReadoutValue } from '@/domain/measurement/formatReadout';
 import type { Readout, ReadyReadout } from '@/domain/measurement/readout';
 import { useRememberChoice, useSettings } from '@/hooks/useSettings';
-import { colors, sizes, typography } from '@/theme';
+import { colors, sizes, spacing, typography } from '@/theme';
 import type { SlopeUnit } from '@/types/settings';
 
 const NEXT_SLOPE_UNIT: Record<SlopeUnit, SlopeUnit> = {
@@ -24,7 +23,7 @@ function SlopeValue({ readout }: { readout: ReadyReadout }) {
   const rememberChoice = useRememberChoice();
   const slope = formatReadoutSlope(readout, slopeUnit);
   const slopeText = (
-    <Text testID="reading-slope" variant="title" isTabular numberOfLines={1}>
+    <Text testID="reading-slope" variant="heading" isTabular>
       {slope}
     </Text>
   );
@@ -45,17 +44,37 @@ function SlopeValue({ readout }: { readout: ReadyReadout }) {
   );
 }
 
+function ReadingDetails({ readout, isNarrow }: { readout: ReadyReadout; isNarrow: boolean }) {
+  const badge = (
+    <JudgmentBadge testID="judgment-badge" judgment={readout.result.judgment} isLarge />
+  );
+  const slope = <SlopeValue readout={readout} />;
+  return isNarrow ? (
+    <DetailColumn>
+      {badge}
+      {slope}
+    </DetailColumn>
+  ) : (
+    <DetailRow>
+      <BadgeSlot>{badge}</BadgeSlot>
+      <Fill>{slope}</Fill>
+    </DetailRow>
+  );
+}
+
 type ReadingValueProps = {
   readout: Readout;
   /** Multiplies the size of the digits, which follow the available space and not the system's text size. */
   digitScale: number;
+  /** Takes half the width, with the slope below the badge. */
+  isNarrow: boolean;
 };
 
 /** The large number, above its badge and the same value as a slope. */
-export function ReadingValue({ readout, digitScale }: ReadingValueProps) {
+export function ReadingValue({ readout, digitScale, isNarrow }: ReadingValueProps) {
   const { fontSize, lineHeight } = typography.reading;
   return (
-    <View>
+    <Container $isNarrow={isNarrow}>
       <Text
         testID="reading-value"
         variant="reading"
@@ -68,19 +87,19 @@ export function ReadingValue({ readout, digitScale }: ReadingValueProps) {
       >
         {formatReadoutValue(readout)}
       </Text>
-      {readout.status === 'ready' && (
-        <DetailRow $gap="lg">
-          <BadgeSlot>
-            <JudgmentBadge testID="judgment-badge" judgment={readout.result.judgment} isLarge />
-          </BadgeSlot>
-          <Fill>
-            <SlopeValue readout={readout} />
-          </Fill>
-        </DetailRow>
-      )}
-    </View>
+      {readout.status === 'ready' && <ReadingDetails readout={readout} isNarrow={isNarrow} />}
+    </Container>
   );
 }
+
+const Container = styled.View<{ $isNarrow: boolean }>`
+  min-width: ${({ $isNarrow }) => ($isNarrow ? 50 : 100)}%;
+`;
+
+const DetailColumn = styled.View`
+  align-items: center;
+  gap: ${spacing.xs}px;
+`;
 
 const DetailRow = styled(Row)`
   height: ${sizes.touchTarget}px;
@@ -88,6 +107,6 @@ const DetailRow = styled(Row)`
 `;
 
 const BadgeSlot = styled.View`
-  width: 45%;
+  min-width: 45%;
   align-items: flex-end;
 `;

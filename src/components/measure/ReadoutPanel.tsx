@@ -16,8 +16,14 @@ import { TurnedFrame } from './TurnedFrame';
 /** The digits grow once the panel exceeds this size in both directions. */
 const BASE_SIZE = { width: 280, height: 380 };
 const MAX_DIGIT_SCALE = 1.5;
+/** Below this in either direction, as on a small phone with system bars, the digits shrink. */
+const MIN_REGULAR_SIZE = 320;
+const COMPACT_DIGIT_SCALE = 0.8;
 
 function computeDigitScale({ width, height }: LayoutSize): number {
+  if (Math.min(width, height) < MIN_REGULAR_SIZE) {
+    return COMPACT_DIGIT_SCALE;
+  }
   const scale = Math.min(width / BASE_SIZE.width, height / BASE_SIZE.height);
   return clampValue(scale, 1, MAX_DIGIT_SCALE);
 }
@@ -36,6 +42,8 @@ export function ReadoutPanel({
 }: ReadoutPanelProps) {
   const readout = useStore(liveReading.store, state => state.readout);
   const [layoutSize, handleLayout] = useLayoutSize();
+  const isGaugeBeside =
+    readout.status === 'ready' && layoutSize !== null && layoutSize.height < MIN_REGULAR_SIZE;
   return (
     <TurnedFrame quarterTurn={readout.quarterTurn}>
       <Content onLayout={handleLayout}>
@@ -44,16 +52,22 @@ export function ReadoutPanel({
           readout={readout}
           invitation={calibrationInvitation}
         />
-        <ReadingValue readout={readout} digitScale={computeDigitScale(layoutSize ?? BASE_SIZE)} />
-        {readout.status === 'ready' ? (
-          <GaugeRow store={liveReading.store} readout={readout} />
-        ) : (
-          <PoseHelp
-            status={readout.status}
-            onSelectFace={liveReading.setUprightFace}
-            onUseAngleMode={onUseAngleMode}
+        <Instrument $isRow={isGaugeBeside}>
+          <ReadingValue
+            readout={readout}
+            digitScale={layoutSize ? computeDigitScale(layoutSize) : 1}
+            isNarrow={isGaugeBeside}
           />
-        )}
+          {readout.status === 'ready' ? (
+            <GaugeRow store={liveReading.store} readout={readout} />
+          ) : (
+            <PoseHelp
+              status={readout.status}
+              onSelectFace={liveReading.setUprightFace}
+              onUseAngleMode={onUseAngleMode}
+            />
+          )}
+        </Instrument>
       </Content>
     </TurnedFrame>
   );
@@ -61,4 +75,8 @@ export function ReadoutPanel({
 
 const Content = styled(Fill)`
   padding: ${spacing.xs}px ${spacing.lg}px 6px;
+`;
+
+const Instrument = styled(Fill)<{ $isRow: boolean }>`
+  flex-direction: ${({ $isRow }) => ($isRow ? 'row' : 'column')};
 `;

@@ -33,7 +33,7 @@ export function StatusStrip({
 }: StatusStripProps) {
   const fontScale = clampValue(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
   return (
-    <Container $isWarning={isWarning} $height={UNSCALED_HEIGHT * fontScale}>
+    <Container $gap="xs" $isWarning={isWarning} $height={UNSCALED_HEIGHT * fontScale}>
       <PictureSlot>
         {placement ? (
           <PlacementPicture placement={placement} size={PICTURE_SIZE} />
@@ -42,7 +42,11 @@ export function StatusStrip({
         )}
       </PictureSlot>
       <Fill accessible aria-live="polite">
-        <Text variant="label" color={isWarning ? 'warning' : 'text'} numberOfLines={1}>
+        <Text
+          variant="label"
+          color={isWarning ? 'warning' : 'text'}
+          numberOfLines={detail === null ? 2 : 1}
+        >
           {title}
         </Text>
         {detail !== null && (
