@@ -104,3 +104,33 @@ test('Convert and Material start in the default area unit', async () => {
   await pressControl('Material');
   expect(screen.getByRole('radio', { name: 'tatami' })).toBeChecked();
 });
+
+describe('a change in Settings while Calc is mounted', () => {
+  async function changeSetting(groupLabel, label) {
+    await pressControl('Settings');
+    await selectUnit(groupLabel, label);
+    await screen.findByRole('radio', { name: label, checked: true });
+    await pressControl('Calc');
+  }
+
+  test('applies the tatami standard to the live result', async () => {
+    await openCalc({ areaUnit: 'tatami' });
+    await typeText('Value', '6');
+
+    await changeSetting('Tatami standard', '1.82 m²');
+
+    expect(listFigures()).toEqual(['10.92 m²']);
+    expect(screen.getByText('6 tatami (1 tatami = 1.82 m²)')).toBeOnTheScreen();
+  });
+
+  test('applies the default area unit to an empty form, and not to a typed value', async () => {
+    await openCalc();
+    await typeText('Value', '400');
+
+    await changeSetting('Default area unit', 'ft²');
+
+    expect(listFigures()).toEqual(['121 tsubo']);
+    await pressControl('Material');
+    expect(screen.getByRole('radio', { name: 'ft²' })).toBeChecked();
+  });
+});

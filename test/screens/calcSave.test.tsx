@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { listFigures, openCalc, selectUnit } from '../support/calcScreen';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
@@ -60,6 +60,16 @@ describe.each([
 
     await fireEventAsync.press(screen.getByTestId('measurement-row'));
     await screen.findByText('Measurement #1');
+    await expectSummary(outputText, inputText);
+  });
+
+  test('shows with its inputs in a History search for its memo', async () => {
+    await pressControl('History');
+    await typeText('Search', 'south');
+    await waitFor(() => expect(screen.queryByTestId('measurement-row')).toBeNull());
+
+    await typeText('Search', 'north');
+
     await expectSummary(outputText, inputText);
   });
 });

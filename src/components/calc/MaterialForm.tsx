@@ -65,5 +65,5 @@ const FieldRow = styled(Row)`
 `;
 
 const LossColumn = styled.View`
-  width: 36%;
+  width: 44%;
 `;
