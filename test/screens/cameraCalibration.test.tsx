@@ -54,7 +54,7 @@ test.each([
   },
 );
 
-test('Cancel drops a calibration that is waiting for a steady reading', async () => {
+test('Cancel discards a calibration whose capture is pending', async () => {
   const services = await openCameraScreen();
   await holdCameraPose(services, 1);
 
@@ -66,7 +66,7 @@ test('Cancel drops a calibration that is waiting for a steady reading', async ()
   expect(await services.recordStore.listCalibrations()).toEqual([]);
 });
 
-test('while calibrating, nothing shows where the sensor believes plumb to be', async () => {
+test('while calibrating, the gravity lines and the readout are hidden', async () => {
   const services = await openCameraScreen();
 
   await pressControl('Not calibrated');

@@ -25,7 +25,7 @@ test.each([0, 1, 2, 3])('the readout is upright at quarter turn %d', async quart
   });
 });
 
-test('the phone vibrates once when square, and again only after it has clearly left', async () => {
+test('the phone vibrates once when square, and again only after its roll exceeds the hysteresis', async () => {
   const services = await openCameraScreen();
   const vibrationCounts = [];
 
@@ -47,7 +47,7 @@ test.each([-88, 88])('at pitch %d a bubble replaces the lines', async pitchDeg =
   expect(screen.getByLabelText('Y +2.0°')).toBeOnTheScreen();
 });
 
-test('the colour and the grid are remembered', async () => {
+test('the color and the grid are stored', async () => {
   const { recordStore } = await openCameraScreen();
 
   for (const label of ['Guide options', 'Blue', 'Show grid']) {
@@ -86,7 +86,7 @@ test('a camera without a torch or zoom offers neither', async () => {
   expect(screen.queryByLabelText(/Torch|Zoom/)).toBeNull();
 });
 
-test('a stalled sensor removes the lines and the readout, and says so', async () => {
+test('a stalled sensor removes the lines and the readout, and is reported', async () => {
   const services = await openCameraScreen();
 
   await holdCameraPose(services, 0);

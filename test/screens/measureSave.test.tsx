@@ -64,7 +64,7 @@ test.each([
   expect(await listNewRecords()).toHaveLength(expectedCount);
 });
 
-test('a capture that lands in a pose without a reading says so', async () => {
+test('a capture of a pose without a reading is reported', async () => {
   await pressControl(QUICK_SAVE_LABEL);
   await phone.streamPose(createEdgePose('left'));
 

@@ -50,7 +50,7 @@ test('the shutter opens the editor with the photo, its pose and its zoom', async
   });
 });
 
-test('a photo taken from Measure keeps the centre line', async () => {
+test('a photo taken from Measure keeps the center line', async () => {
   await renderApp(await createFakeServices());
   await pressControl('Measure');
   await pressControl('Centre line');

@@ -3,23 +3,16 @@ import { Column } from '@/components/common/layout';
 import { Notice } from '@/components/common/Notice';
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { findZero } from '@/domain/measurement/offsets';
-import { useCalibrations, useDeleteCalibration, useSaveCalibration } from '@/hooks/useCalibrations';
-import type { Calibration } from '@/types/calibration';
+import { useCalibrations } from '@/hooks/useCalibrations';
+import { useZero } from '@/hooks/useZero';
 import type { Placement } from '@/types/reading';
 
 /** Offers to clear the Zero that takes precedence over the calibration of `placement`, if any. */
 export function ActiveZeroNotice({ placement }: { placement: Placement }) {
-  const { showToast, showError } = useOverlayHost();
-  const saveCalibration = useSaveCalibration();
-  const deleteCalibration = useDeleteCalibration();
-  const activeZero = findZero(useCalibrations(), placement);
-
-  async function clearZero(zero: Calibration) {
-    await deleteCalibration(zero);
-    showToast({ message: 'Zero cleared', onUndo: () => saveCalibration(zero) });
-  }
-
-  if (!activeZero) {
+  const { showError } = useOverlayHost();
+  const { clearZero } = useZero();
+  const calibrations = useCalibrations();
+  if (!findZero(calibrations, placement)) {
     return null;
   }
   return (
@@ -31,7 +24,7 @@ export function ActiveZeroNotice({ placement }: { placement: Placement }) {
       <Button
         label="Clear Zero"
         variant="secondary"
-        onPress={() => clearZero(activeZero).catch(showError)}
+        onPress={() => clearZero(placement).catch(showError)}
       />
     </Column>
   );

@@ -28,10 +28,5 @@ export function SensorNotice({ guide }: { guide: LiveGuide }) {
   const cause = guide.isSensorAvailable
     ? 'The tilt sensor is not responding'
     : 'This phone has no tilt sensor';
-  return (
-    <Notice
-      tone="warning"
-      message={`${cause}, so there is no plumb line. The crosshair and Find centre still work.`}
-    />
-  );
+  return <Notice tone="warning" message={`${cause}, so there is no plumb line.`} />;
 }

@@ -10,7 +10,7 @@ const AIM_HYSTERESIS_DEG = 2;
 /** The next vibration needs the phone to have been this far outside the threshold. */
 const VIBRATION_HYSTERESIS_DEG = 0.5;
 
-export type CameraAim = 'wall' | 'floor' | 'ceiling';
+type CameraAim = 'wall' | 'floor' | 'ceiling';
 
 export type GuideReadout = {
   aim: CameraAim;

@@ -16,7 +16,7 @@ export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
-export function computeLength(vector: Vector3): number {
+function computeLength(vector: Vector3): number {
   return Math.hypot(vector.x, vector.y, vector.z);
 }
 

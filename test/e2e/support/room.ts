@@ -13,7 +13,7 @@ export function getSimulation(page) {
 }
 
 /** Waits until the app's sample buffer holds the current pose only. */
-export function waitForSettledPose(page) {
+function waitForSettledPose(page) {
   return page.evaluate(async sampleCount => {
     for (let index = 0; index < sampleCount; index += 1) {
       await new Promise(resolve => setTimeout(resolve, 20));
