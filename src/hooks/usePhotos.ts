@@ -7,6 +7,7 @@ import type { EditedPhoto, Photo } from '@/types/photo';
 
 import { RECORDS_KEY, useRecordMutation } from './useRecordMutation';
 import { useServices } from './useServices';
+import { waitForPaint } from './waitForPaint';
 
 export function usePhotos(siteId: string) {
   const { recordStore } = useServices();
@@ -35,11 +36,6 @@ export function usePhotoImage(source: EditedPhoto) {
     gcTime: 0,
     structuralSharing: false,
   });
-}
-
-/** Resolves after the frame that shows the current React state has been painted. */
-function waitForPaint(): Promise<unknown> {
-  return new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 /** The caller's progress indicator is painted first, because encoding blocks the thread. */

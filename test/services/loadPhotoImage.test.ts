@@ -23,8 +23,6 @@ function addExifOrientation(jpeg, orientation) {
   return Buffer.concat([jpeg.subarray(0, 2), Buffer.from(segmentHex, 'hex'), jpeg.subarray(2)]);
 }
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   [1, 64, 8, 8],
   [2, 64, 56, 8],
@@ -56,6 +54,14 @@ test.each([
   expect(getImageSize(image)).toEqual({ widthPx: expectedWidthPx, heightPx: expectedHeightPx });
 });
 
+test('scales to maxSidePx when it is given', async () => {
+  mockImageFile(createSolidImage(300, 200).encodeToBytes());
+
+  const { image } = await loadPhotoImage(URI, 150);
+
+  expect(getImageSize(image)).toEqual({ widthPx: 150, heightPx: 100 });
+});
+
 test('puts a transparent image on white', async () => {
   mockImageFile(createSolidImage(8, 8, 'transparent').encodeToBytes());
 
@@ -65,7 +71,7 @@ test('puts a transparent image on white', async () => {
 });
 
 test.each([
-  ['empty data, which iOS returns for a missing file', ''],
+  ['empty data, which a phone returns for a missing file', ''],
   ['a text file', 'not an image'],
 ])('rejects %s', async (_name, content) => {
   mockImageFile(Buffer.from(content));
@@ -78,14 +84,4 @@ test.each([1, 3, 6, 8])('rejects a truncated JPEG with EXIF orientation %i', asy
   mockImageFile(addExifOrientation(jpeg.subarray(0, jpeg.length / 2), orientation));
 
   await expect(loadPhotoImage(URI)).rejects.toThrow('could not be decoded');
-});
-
-test('rejects when the read never settles, as on Android for a missing file', async () => {
-  jest.useFakeTimers();
-  jest.spyOn(Skia.Data, 'fromURI').mockReturnValue(new Promise(() => {}));
-
-  const loading = loadPhotoImage(URI);
-  jest.runOnlyPendingTimers();
-
-  await expect(loading).rejects.toThrow('timed out');
 });

@@ -1,10 +1,8 @@
 import {
   AlphaType,
-  BlendMode,
   ColorType,
   Skia,
   type SkCanvas,
-  type SkData,
   type SkImage,
 } from '@shopify/react-native-skia';
 
@@ -15,7 +13,6 @@ import type { PixelSize } from '@/types/geometry';
 
 import { drawScaledImage, getImageSize, renderImage } from './renderImage';
 
-const READ_TIMEOUT_MS = 10_000;
 const PIXEL_INFO = {
   width: 1,
   height: 1,
@@ -24,23 +21,10 @@ const PIXEL_INFO = {
 };
 
 export type LoadedPhoto = {
-  /** Upright, opaque and at the size of the flattened PNG. */
+  /** Upright, opaque and scaled down. */
   image: SkImage;
   originalSize: PixelSize;
 };
-
-/** On Android, `Data.fromURI` never settles when the file cannot be read. */
-function readData(uri: string): Promise<SkData> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`reading ${uri} timed out after ${READ_TIMEOUT_MS} ms`)),
-      READ_TIMEOUT_MS,
-    );
-    Skia.Data.fromURI(uri)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 function hasTransparentCorner(canvas: SkCanvas, { widthPx, heightPx }: PixelSize): boolean {
   return [0, widthPx - 1].some(x =>
@@ -52,8 +36,12 @@ function hasTransparentCorner(canvas: SkCanvas, { widthPx, heightPx }: PixelSize
  * Decodes a photo once and keeps only a scaled-down copy, a quarter of the memory of 12 megapixels.
  * Skia applies the EXIF orientation. Rejects when the file is missing or cannot be decoded.
  */
-export async function loadPhotoImage(uri: string): Promise<LoadedPhoto> {
-  const data = await readData(uri);
+export async function loadPhotoImage(
+  uri: string,
+  maxSidePx = MAX_RENDERED_PHOTO_SIZE_PX,
+): Promise<LoadedPhoto> {
+  // An unreadable file gives empty data; on Android, this depends on the library's patch.
+  const data = await Skia.Data.fromURI(uri);
   const original = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!original) {
@@ -61,17 +49,17 @@ export async function loadPhotoImage(uri: string): Promise<LoadedPhoto> {
   }
   try {
     const originalSize = getImageSize(original);
-    const size = limitSize(originalSize, MAX_RENDERED_PHOTO_SIZE_PX);
+    const size = limitSize(originalSize, maxSidePx);
+    const isOpaque = original.getImageInfo().alphaType === AlphaType.Opaque;
     const image = renderImage(size, canvas => {
+      if (!isOpaque) {
+        canvas.clear(Skia.Color(colors.surface));
+      }
       drawScaledImage(canvas, original, size);
       // Skia reports no error for truncated or invalid pixel data; it leaves those rows undrawn.
-      if (
-        original.getImageInfo().alphaType === AlphaType.Opaque &&
-        hasTransparentCorner(canvas, size)
-      ) {
+      if (isOpaque && hasTransparentCorner(canvas, size)) {
         throw new Error(`the pixel data of ${uri} could not be decoded`);
       }
-      canvas.drawColor(Skia.Color(colors.surface), BlendMode.DstOver);
     });
     return { image, originalSize };
   } finally {

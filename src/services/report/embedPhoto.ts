@@ -3,12 +3,12 @@ import { loadPhotoImage } from '@/services/photo/loadPhotoImage';
 import type { Photo } from '@/types/photo';
 import type { Services } from '@/types/services';
 
-import { encodeReportJpeg } from './encodeReportJpeg';
+import { encodeReportJpeg, MAX_REPORT_PHOTO_SIZE_PX } from './encodeReportJpeg';
 import { MEASUREMENT_PAGE } from './loadReportRecords';
 
 /** Resolves to null when the file is missing or corrupt. */
 async function convertToJpeg(uri: string): Promise<string | null> {
-  const loadedPhoto = await loadPhotoImage(uri).catch(() => null);
+  const loadedPhoto = await loadPhotoImage(uri, MAX_REPORT_PHOTO_SIZE_PX).catch(() => null);
   try {
     return loadedPhoto && encodeReportJpeg(loadedPhoto.image);
   } finally {
