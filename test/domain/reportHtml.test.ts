@@ -58,16 +58,36 @@ test('refers to nothing outside the document, and forbids loading it', async () 
 });
 
 test.each([
-  '7 records · 4 OK · 2 NG · 1 not judged',
+  '7 records · 4 OK · 2 NG · 1 calculation',
   'Dates All dates (recorded 4 Jan 2027) Exported 20 Jan 2027, 17:00',
   '#1 4 Jan 2027, 09:00 Level X 0.3° / Y 0.0° 0.0° ± 0.5° Back · Not calibrated ✓ OK Tags: roof Memo: Ridge beam, north end',
   '#2 4 Jan 2027, 10:00 Angle 21.8° 21.8° ± 0.5° Left edge · Calibrated ✓ OK #3',
   'Edge, upright · Zeroed +1.2°* ✓ OK',
   '0.9° 0.0° ± 0.5° As seen from the camera · Calibrated* ✕ NG',
   '21.8° Unknown Unknown Imported* ✓ OK',
-  'Calc 16 net, 17 with loss 25 m² ÷ 1.62, 10 % loss Not judged',
+  'Calc 16 net, 17 with loss 25 m² ÷ 1.62, 10 % loss Tags: posts',
 ])('prints "%s"', async expectedText => {
   expect(await renderText({ measurementCount: 7 })).toContain(expectedText);
+});
+
+test('counts a reading that was not judged apart from calculations', async () => {
+  const report = await loadReport({ measurementCount: 7 });
+  report.measurements[4].judgment = 'NONE';
+
+  expect(renderHtml(report).replace(/\s/g, ' ')).toContain('1 NG · 1 not judged · 1 calculation');
+});
+
+test.each([
+  'OK: the value is within',
+  'Measured with the tilt sensor',
+  'Not calibrated: any error',
+])('prints the note "%s" for a reading, and not for a calculation', async expectedText => {
+  const report = await loadReport({ measurementCount: 7 });
+  const renderRecord = index =>
+    renderHtml({ ...report, measurements: [report.measurements[index]] });
+
+  expect(renderRecord(0)).toContain(expectedText);
+  expect(renderRecord(6)).not.toContain(expectedText);
 });
 
 test('explains only the methods that the report uses', async () => {
@@ -108,7 +128,7 @@ test('orders photos by phase, then oldest first', async () => {
 test("prints a checklist's totals, states, notes and photo numbers", async () => {
   const text = await renderText({ photoCount: 3, checklistNames: ['Roof'], notes: ['Shim', ''] });
 
-  expect(text).toMatch(/Checklist: Roof Started .* · 20\/25 checked · 10 OK · 5 NG/);
+  expect(text).toMatch(/Checklist: Roof Started .* · 20\/25 checked · 10 OK · 5 NG · 5 NA/);
   expect(text).toContain('Photo 2 ✕ NG Note: Shim 4 Posts are plumb NA 5 土台の水平 Not checked');
 });
 

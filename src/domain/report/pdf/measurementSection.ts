@@ -9,7 +9,7 @@ import { formatTarget, formatThreshold } from '@/domain/records/measurementPrope
 import type { Measurement } from '@/types/measurement';
 import type { Judgment } from '@/types/reading';
 
-import { FOOTNOTE_MARK, hasMethodNote } from './methodNotes';
+import { FOOTNOTE_MARK, hasFootnote } from './methodNotes';
 import type { Section } from './paginate';
 import { createTableSection, type Cell, type Column, type Row } from './tableSection';
 
@@ -44,7 +44,7 @@ function createValueCells(measurement: Measurement): Cell[] {
 
 function createMethodCell(measurement: Measurement): Cell {
   const text = formatResultSource(measurement);
-  return hasMethodNote(measurement) ? { text: text + FOOTNOTE_MARK, style: 'flagged' } : { text };
+  return hasFootnote(measurement) ? { text: text + FOOTNOTE_MARK, style: 'flagged' } : { text };
 }
 
 function createRow(measurement: Measurement): Row {
@@ -55,7 +55,7 @@ function createRow(measurement: Measurement): Row {
       { text: KIND_LABELS[measurement.kind] },
       ...createValueCells(measurement),
       createMethodCell(measurement),
-      JUDGMENT_CELLS[measurement.judgment],
+      measurement.kind === 'calc' ? { text: '' } : JUDGMENT_CELLS[measurement.judgment],
     ],
     details: [
       { label: 'Tags', text: measurement.tagLabels.join(', ') },

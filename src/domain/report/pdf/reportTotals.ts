@@ -20,8 +20,10 @@ function formatMeasurementTotals(measurements: Measurement[]): string {
   if (measurements.length > MAX_REPORT_MEASUREMENT_COUNT) {
     return `More than ${formatCount(MAX_REPORT_MEASUREMENT_COUNT, 'record')}`;
   }
+  const readings = measurements.filter(measurement => measurement.kind !== 'calc');
+  const calculationCount = measurements.length - readings.length;
   const countJudgment = (judgment: Judgment) =>
-    measurements.filter(measurement => measurement.judgment === judgment).length;
+    readings.filter(reading => reading.judgment === judgment).length;
   const formatTotal = (judgment: Judgment, label: string = judgment) =>
     `${countJudgment(judgment).toLocaleString('en')} ${label}`;
   return joinTotals([
@@ -29,6 +31,7 @@ function formatMeasurementTotals(measurements: Measurement[]): string {
     formatTotal('OK'),
     formatTotal('NG'),
     ...(countJudgment('NONE') > 0 ? [formatTotal('NONE', 'not judged')] : []),
+    ...(calculationCount > 0 ? [formatCount(calculationCount, 'calculation')] : []),
   ]);
 }
 
@@ -40,13 +43,15 @@ function formatPhotoTotals(photos: Photo[]): string {
   return joinTotals([formatCount(photos.length, 'photo'), ...phaseTotals]);
 }
 
-/** "9/12 checked · 7 OK · 1 NG". */
+/** "9/12 checked · 7 OK · 1 NG · 1 NA". */
 export function formatItemTotals(items: ChecklistItem[]): string {
   const progress = computeProgress(items);
+  const naCount = items.filter(item => item.state === 'NA').length;
   return joinTotals([
     `${formatProgress(progress)} checked`,
     `${progress.okCount} OK`,
     `${progress.ngCount} NG`,
+    ...(naCount > 0 ? [`${naCount} NA`] : []),
   ]);
 }
 
