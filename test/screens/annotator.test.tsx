@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { ARROW, STAMP } from '../support/annotations';
 import { openAnnotator } from '../support/annotatorScreen';
@@ -68,6 +68,18 @@ test('leaving asks after an edit, but not once it is undone', async () => {
   await pressControl('Keep editing');
   await pressControl('Undo');
   await pressControl('Go back');
+
+  expect(await screen.findByLabelText('Saved photo with its markings')).toBeOnTheScreen();
+});
+
+test('the viewer reports an unreadable PNG, and shows the one that the next save writes', async () => {
+  const { saveLayers } = await openAnnotator();
+  await pressControl('Go back');
+  await fireEventAsync(await screen.findByLabelText('Saved photo with its markings'), 'error');
+  expect(screen.getByText('Could not show this photo')).toBeOnTheScreen();
+
+  await pressControl('Edit');
+  await saveLayers();
 
   expect(await screen.findByLabelText('Saved photo with its markings')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { Image, StyleSheet, type ImageProps } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 
-type PhotoImageProps = Pick<ImageProps, 'resizeMode' | 'alt'> & { path: string };
+type PhotoImageProps = Pick<ImageProps, 'resizeMode' | 'alt' | 'onError'> & { path: string };
 
 /** A stored image that fills its parent. */
 export function PhotoImage({ path, ...props }: PhotoImageProps) {

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
 import { Fill, Row } from '@/components/common/layout';
@@ -8,12 +7,11 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useOverlayHost } from '@/components/overlay/overlayContext';
-import { PhotoImage } from '@/components/photo/PhotoImage';
+import { RenderedPhoto } from '@/components/photo/RenderedPhoto';
 import { formatDateTime } from '@/domain/records/formatTime';
 import { PHASE_LABELS } from '@/domain/records/photoPhase';
 import { useDeletePhoto, usePhoto } from '@/hooks/usePhotos';
 import type { RouteProps } from '@/navigation/routes';
-import { colors } from '@/theme';
 
 const DELETE_DIALOG = {
   title: 'Delete this photo?',
@@ -56,20 +54,8 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'PhotoViewer
   return (
     <Screen title="Photo" footer={footer}>
       <QueryContent query={query}>
-        {({ renderedPath }) => (
-          <Viewport>
-            <PhotoImage
-              path={renderedPath}
-              resizeMode="contain"
-              alt="Saved photo with its markings"
-            />
-          </Viewport>
-        )}
+        {({ renderedPath }) => <RenderedPhoto path={renderedPath} />}
       </QueryContent>
     </Screen>
   );
 }
-
-const Viewport = styled(Fill)`
-  background-color: ${colors.imageBackground};
-`;
