@@ -67,3 +67,9 @@ test('a new label does not cover the previous one', () => {
   expect(selectLabelPosition([])).toEqual({ x: 0.5, y: 0.5 });
   expect(selectLabelPosition([STAMP])).toEqual({ x: 0.5, y: 0.68 });
 });
+
+test("a new label does not cover a guide tool's off-center reading", () => {
+  const reading = { type: 'text', guideTool: 'findCenter', x: 0.3, y: 0.48 };
+
+  expect(selectLabelPosition([reading])).toEqual({ x: 0.5, y: 0.68 });
+});

@@ -6,6 +6,7 @@ import {
   getEditedPhoto,
   getHandleCenter,
   getToolStatus,
+  holdHandleAt,
   importPhoto,
   listPhotoFiles,
   listPhotos,
@@ -108,6 +109,19 @@ test('a held nudge button keeps moving the selected handle', async () => {
   await page.mouse.up();
 
   expect((await getHandleCenter(page, 'Bottom left corner')).y).toBeCloseTo(start.y);
+});
+
+test('a handle is hidden for as long as the magnifier covers it', async () => {
+  const page = await openMarkedPhoto();
+  const waitForOpacity = opacity =>
+    page.locator(`[aria-label="Top left corner"][style*="opacity: ${opacity};"]`).waitFor();
+
+  await holdHandleAt(page, 'Top right corner', { x: 0.9, y: 0.15 });
+  await waitForOpacity(0);
+  await page.mouse.up();
+  await waitForOpacity(1);
+
+  expect(await getToolStatus(page)).toContain('Centre found');
 });
 
 test('full storage keeps the editor and its lines, and the retry succeeds', async () => {

@@ -56,6 +56,15 @@ describe('a saved measurement', () => {
     await waitFor(() => expect(screen.getByTestId('reading-option')).toHaveTextContent(/Tanaka/));
   });
 
+  test('has the space of the live reading button during a search', async () => {
+    await openAnnotator({ seedStore: seedTwoSites });
+    await pressControl('Angle label');
+    await typeText('Search', 'no such word');
+    await screen.findByText('No matching readings');
+
+    expect(screen.queryByLabelText('Use live reading')).toBeNull();
+  });
+
   test('becomes a label whose text cannot be edited', async () => {
     const { saveLayers } = await openAnnotator({ seedStore: seedTwoSites });
     await pressControl('Angle label');

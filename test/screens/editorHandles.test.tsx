@@ -53,6 +53,16 @@ describe('dragging', () => {
     expect(dragFinger(createStore(), '250,200 120,100').markup.guide.checkPlumb).toBeNull();
   });
 
+  test('a drag ends when a second finger changes the tool', () => {
+    const store = createStore();
+    const handlers = createGuideHandlers(store, PHOTO_RECT);
+    handlers.handleBegin({ x: 120, y: 100 });
+    store.getState().selectTool('findCenter');
+    handlers.handleUpdate({ x: 200, y: 200 });
+
+    expect(store.getState().markup.guide.checkPlumb).toBeNull();
+  });
+
   test('a handle stops at the edge of the photo', () => {
     const state = dragFinger(createStore(), '120,100 -50,900');
 

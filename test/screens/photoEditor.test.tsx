@@ -32,7 +32,7 @@ function expectNoTemporaryFile(fileStore) {
 
 test.each([
   ['Centre line', 'Centre mark only, no plumb or level line'],
-  ['Check plumb', 'Plumb cannot be checked on this photo'],
+  ['Check plumb', 'No plumb check on this photo'],
 ])('%s says that a library photo has no level data', async (toolLabel, expectedTitle) => {
   await importPhoto();
   await pressControl(toolLabel);

@@ -1,4 +1,4 @@
-export function buildGuide(overrides = {}) {
+function buildGuide(overrides = {}) {
   return {
     color: 'yellow',
     hasCenterLine: false,

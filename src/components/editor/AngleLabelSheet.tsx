@@ -28,12 +28,15 @@ export function AngleLabelSheet({ onSelect, onUseLiveReading, onClose }: AngleLa
     onUseLiveReading();
   }
 
+  // A search hides the button, which leaves room for the results above the keyboard.
   const footer = (
     <>
       <Row>
         <SearchBar value={searchText} onChangeText={setSearchText} />
       </Row>
-      <Button label="Use live reading" icon={Gauge} onPress={handleUseLiveReading} />
+      {searchText === '' && (
+        <Button label="Use live reading" icon={Gauge} onPress={handleUseLiveReading} />
+      )}
     </>
   );
   return (

@@ -13,28 +13,26 @@ import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Rect, Size } from '@/domain/photo/photoCoordinates';
+import type { Rect } from '@/domain/photo/photoCoordinates';
 import type { DrawingTarget } from '@/services/photo/drawingTarget';
 import type { EditorStore } from '@/stores/editorStore';
 
-import { Magnifier } from './Magnifier';
+import { Magnifier, type MagnifierTransforms } from './Magnifier';
 import {
   haveStaticLayersChanged,
   recordActiveLayers,
   recordMagnifiedLayers,
   recordStaticLayers,
 } from './recordPictures';
-import { useMagnifierTransforms } from './useMagnifierTransforms';
 import { useSharedSelection } from './useSharedSelection';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 
-type EditorCanvasProps = {
+type EditorCanvasProps = MagnifierTransforms & {
   store: EditorStore;
   image: SkImage;
   photoRect: Rect;
   target: DrawingTarget;
-  viewport: Size;
 };
 
 type PhotoOverlayProps = { picture: SharedValue<SkPicture>; photoRect: Rect };
@@ -56,7 +54,7 @@ function PhotoOverlay({ picture, photoRect }: PhotoOverlayProps) {
  * The pictures exclude `image`, so that one awaiting garbage collection does not retain it.
  */
 export const EditorCanvas = memo(
-  ({ store, image, photoRect, target, viewport }: EditorCanvasProps) => {
+  ({ store, image, photoRect, target, ...transforms }: EditorCanvasProps) => {
     const staticLayers = useSharedSelection(
       store,
       useCallback(state => recordStaticLayers(state, target), [target]),
@@ -70,7 +68,6 @@ export const EditorCanvas = memo(
       store,
       useCallback(state => recordMagnifiedLayers(state, target), [target]),
     );
-    const transforms = useMagnifierTransforms(store, photoRect, viewport);
     return (
       <>
         <Canvas style={StyleSheet.absoluteFill}>

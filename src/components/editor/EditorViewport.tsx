@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Fill } from '@/components/common/layout';
-import { fitPhoto, type Rect, type Size } from '@/domain/photo/photoCoordinates';
+import { fitPhoto, type Size } from '@/domain/photo/photoCoordinates';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useServices } from '@/hooks/useServices';
 import { createDrawingTarget } from '@/services/photo/drawingTarget';
@@ -14,17 +14,18 @@ import { getHandles, type EditorStore } from '@/stores/editorStore';
 import { colors } from '@/theme';
 
 import { EditorCanvas } from './EditorCanvas';
-import { HandleView } from './HandleView';
+import { HandleView, type HandleViewProps } from './HandleView';
 import { useDragGesture } from './useDragGesture';
+import { useMagnifierTransforms } from './useMagnifierTransforms';
 
 type EditorViewportProps = { store: EditorStore; image: SkImage };
 
-function HandleList({ store, photoRect }: { store: EditorStore; photoRect: Rect }) {
+function HandleList(props: Omit<HandleViewProps, 'id'>) {
   const handleIds = useStore(
-    store,
+    props.store,
     useShallow(state => getHandles(state).map(handle => handle.id)),
   );
-  return handleIds.map(id => <HandleView key={id} store={store} id={id} photoRect={photoRect} />);
+  return handleIds.map(id => <HandleView key={id} id={id} {...props} />);
 }
 
 function ViewportContent({ store, image, viewport }: EditorViewportProps & { viewport: Size }) {
@@ -35,6 +36,7 @@ function ViewportContent({ store, image, viewport }: EditorViewportProps & { vie
     [photoRect, canvasFonts],
   );
   const dragGesture = useDragGesture(store, photoRect, target);
+  const { magnifierCenter, ...transforms } = useMagnifierTransforms(store, photoRect, viewport);
 
   const { x: left, y: top, width, height } = photoRect;
   return (
@@ -45,7 +47,7 @@ function ViewportContent({ store, image, viewport }: EditorViewportProps & { vie
           image={image}
           photoRect={photoRect}
           target={target}
-          viewport={viewport}
+          {...transforms}
         />
         <PhotoBounds
           accessible
@@ -53,7 +55,7 @@ function ViewportContent({ store, image, viewport }: EditorViewportProps & { vie
           aria-label="Photo being edited"
           style={{ left, top, width, height }}
         />
-        <HandleList store={store} photoRect={photoRect} />
+        <HandleList store={store} photoRect={photoRect} magnifierCenter={magnifierCenter} />
       </Fill>
     </GestureDetector>
   );

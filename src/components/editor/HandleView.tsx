@@ -1,13 +1,15 @@
 import Move from 'lucide-react-native/icons/move';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 
+import { MAGNIFIER_RADIUS } from '@/domain/photo/magnifierLayout';
 import { convertToViewport, type Rect } from '@/domain/photo/photoCoordinates';
 import { getHandle, type EditorState, type EditorStore } from '@/stores/editorStore';
 import { colors, radii, sizes } from '@/theme';
+import type { Point } from '@/types/geometry';
 import type { HandleId } from '@/types/layer';
 
 import { useSharedSelection } from './useSharedSelection';
@@ -24,22 +26,30 @@ const HANDLE_LABELS: Record<HandleId, string> = {
 
 const ORIGIN = { x: 0, y: 0 };
 
-type HandleViewProps = { store: EditorStore; id: HandleId; photoRect: Rect };
+export type HandleViewProps = {
+  store: EditorStore;
+  id: HandleId;
+  photoRect: Rect;
+  magnifierCenter: SharedValue<Point | null>;
+};
 
 /** Filled while at its default position; a ring once placed, so that the photo shows through. */
-export function HandleView({ store, id, photoRect }: HandleViewProps) {
+export function HandleView({ store, id, photoRect, magnifierCenter }: HandleViewProps) {
   const isPlaced = useStore(store, state => getHandle(state, id)?.isPlaced === true);
   const isSelected = useStore(store, state => state.selectedHandleId === id);
-  // The other handles are faded during an adjustment, since they are drawn above the magnifier.
-  const isFaded = useStore(store, state => state.isAdjusting && state.selectedHandleId !== id);
   const selectCenter = useCallback(
     (state: EditorState) => convertToViewport(getHandle(state, id)?.point ?? ORIGIN, photoRect),
     [id, photoRect],
   );
   const center = useSharedSelection(store, selectCenter);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: center.get().x }, { translateY: center.get().y }],
-  }));
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y } = center.get();
+    const magnifier = magnifierCenter.get();
+    // Views are drawn above the canvas, so a handle would otherwise show inside the magnifier.
+    const isCovered =
+      magnifier !== null && Math.hypot(magnifier.x - x, magnifier.y - y) < MAGNIFIER_RADIUS;
+    return { opacity: isCovered ? 0 : 1, transform: [{ translateX: x }, { translateY: y }] };
+  });
   const radius = id === 'marker' ? radii.input : radii.pill;
 
   return (
@@ -48,7 +58,7 @@ export function HandleView({ store, id, photoRect }: HandleViewProps) {
       role="radio"
       aria-label={HANDLE_LABELS[id]}
       aria-checked={isSelected}
-      style={[styles.target, isFaded && styles.faded, positionStyle]}
+      style={[styles.target, animatedStyle]}
     >
       <Halo $radius={radius}>
         <Ring $radius={radius} $isPlaced={isPlaced} $isSelected={isSelected}>
@@ -69,7 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  faded: { opacity: 0.25 },
 });
 
 const Halo = styled.View<{ $radius: number }>`

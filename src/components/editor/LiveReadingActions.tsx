@@ -39,14 +39,12 @@ export function LiveReadingActions({ liveReading, onSelect }: LiveReadingActions
           onPress={() => runAction('hold', isHeld ? liveReading.releaseHold : holdNextReading)}
         />
       </Fill>
-      <Fill>
-        <Button
-          label="Add to photo"
-          variant={isHeld ? 'primary' : 'secondary'}
-          disabled={!heldResult}
-          onPress={() => heldResult && onSelect(heldResult)}
-        />
-      </Fill>
+      <Button
+        label="Add to photo"
+        variant={isHeld ? 'primary' : 'secondary'}
+        disabled={!heldResult}
+        onPress={() => heldResult && onSelect(heldResult)}
+      />
     </Row>
   );
 }

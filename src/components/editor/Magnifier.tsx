@@ -21,13 +21,16 @@ const CLIP_CIRCLE = {
 };
 const RETICLE_PATH = 'M-18 0H-4M4 0H18M0 -18V-4M0 4V18';
 
-type MagnifierProps = {
+export type MagnifierTransforms = {
+  frameTransform: SharedValue<Transforms3d>;
+  contentTransform: SharedValue<Transforms3d>;
+};
+
+type MagnifierProps = MagnifierTransforms & {
   image: SkImage;
   /** The unmagnified size of the photo on screen. */
   photoSize: Size;
   overlay: SharedValue<SkPicture>;
-  frameTransform: SharedValue<Transforms3d>;
-  contentTransform: SharedValue<Transforms3d>;
 };
 
 /** Skia nodes; must be rendered inside a `Canvas`. */

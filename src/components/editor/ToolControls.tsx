@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
 
 import { Chip } from '@/components/common/Chip';
 import { JudgmentBadge } from '@/components/common/JudgmentBadge';
@@ -12,6 +14,7 @@ import type { GuideState } from '@/types/layer';
 import { DivisionsSheet } from './DivisionsSheet';
 import { NudgeButtons } from './NudgeButtons';
 import { RealSizeSheet } from './RealSizeSheet';
+import { ToolButton } from './ToolButton';
 
 type ToolControlsProps = { store: EditorStore; guide: GuideState };
 
@@ -41,8 +44,8 @@ export function FindCenterControls({ store }: ToolControlsProps) {
 
   return (
     <>
-      <Chip label="Size" onPress={handleEditSize} />
-      <Chip label="Divide" onPress={handleEditDivisions} />
+      <ToolButton label="Size" icon={Ruler} onPress={handleEditSize} />
+      <ToolButton label="Divide" icon={Columns3} onPress={handleEditDivisions} />
       <NudgeButtons store={store} />
     </>
   );

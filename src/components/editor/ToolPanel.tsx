@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { Fill, Row } from '@/components/common/layout';
+import { Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import type { ToolStatus } from '@/domain/guide/toolStatus';
 import { colors, sizes, spacing } from '@/theme';
 
-/** Three blank lines, which reserve the status area's height at any font scale. */
-const SPACER_TEXT = ' \n \n ';
+/**
+ * Reserves three lines for the status. The first is as wide as a plumb reading,
+ * so a font scale at which that reading wraps reserves a fourth.
+ */
+const SPACER_TEXT = `${'0 '.repeat(24)}0\n0\n0`;
 
 type ToolPanelProps = {
   status: ToolStatus;
@@ -21,22 +24,22 @@ type ToolPanelProps = {
 export function ToolPanel({ status, actions, children }: ToolPanelProps) {
   return (
     <Panel>
-      <StatusRow $gap="xs">
-        <Fill>
-          <Text aria-hidden variant="label">
-            {SPACER_TEXT}
-          </Text>
-          <ScrollView testID="tool-status" persistentScrollbar style={StyleSheet.absoluteFill}>
+      <View>
+        <Spacer aria-hidden variant="label">
+          {SPACER_TEXT}
+        </Spacer>
+        <StatusRow $gap="xs" style={StyleSheet.absoluteFill}>
+          <StatusScrollView testID="tool-status" persistentScrollbar>
             <Text aria-live="polite" variant="label" color={status.isWarning ? 'warning' : 'text'}>
               {status.title}
             </Text>
             <Text variant="caption" color="textSecondary">
               {status.detail}
             </Text>
-          </ScrollView>
-        </Fill>
-        {actions}
-      </StatusRow>
+          </StatusScrollView>
+          {actions}
+        </StatusRow>
+      </View>
       <ControlRow $gap="xs">{children}</ControlRow>
     </Panel>
   );
@@ -47,9 +50,18 @@ const Panel = styled.View`
   background-color: ${colors.surface};
 `;
 
-const StatusRow = styled(Row)`
+const Spacer = styled(Text)`
   min-height: ${sizes.touchTarget}px;
+  opacity: 0;
+`;
+
+const StatusRow = styled(Row)`
   align-items: flex-start;
+`;
+
+const StatusScrollView = styled.ScrollView`
+  flex: 1;
+  align-self: stretch;
 `;
 
 const ControlRow = styled(Row)`

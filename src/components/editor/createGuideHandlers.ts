@@ -30,8 +30,12 @@ export function createGuideHandlers(store: EditorStore, photoRect: Rect) {
     },
 
     handleUpdate(touch: Point) {
-      const slop = drag?.handle.isPlaced ? TOUCH_SLOP : PLACEMENT_SLOP;
-      if (drag && (drag.hasMoved || computeDistance(drag.origin, touch) >= slop)) {
+      // A second finger can change the tool, which hides and deselects the handle.
+      if (drag?.handle.id !== store.getState().selectedHandleId) {
+        return;
+      }
+      const slop = drag.handle.isPlaced ? TOUCH_SLOP : PLACEMENT_SLOP;
+      if (drag.hasMoved || computeDistance(drag.origin, touch) >= slop) {
         drag.hasMoved = true;
         moveHandle(drag.handle.id, {
           x: drag.handle.point.x + (touch.x - drag.origin.x) / photoRect.width,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { formatAngleLabel, selectLabelPosition } from '@/domain/annotation/labels';
+import { buildLayers } from '@/domain/guide/guideLayers';
 import { getSelection, type EditorStore } from '@/stores/editorStore';
 import type { AngleResult, LevelResult } from '@/types/measurement';
 
@@ -20,8 +21,8 @@ export function useLabelActions(store: EditorStore) {
   const { addAnnotation, selectAnnotation, replaceSelection } = store.getState();
 
   function addLabel(content: LabelContent) {
-    const { markup, annotationColor: color } = store.getState();
-    addAnnotation({ ...selectLabelPosition(markup.annotations), color, ...content });
+    const { markup, geometry, annotationColor: color } = store.getState();
+    addAnnotation({ ...selectLabelPosition(buildLayers(markup, geometry)), color, ...content });
     selectAnnotation(markup.annotations.length);
   }
 

@@ -16,10 +16,14 @@ function createTranslation(x: number, y: number): Transforms3d {
 
 const OFFSCREEN_TRANSFORM = createTranslation(-2 * MAGNIFIER_RADIUS, 0);
 
-/** `frameTransform` positions the magnifier; `contentTransform` centers the handle in it. */
+/**
+ * `frameTransform` positions the magnifier; `contentTransform` centers the handle in it.
+ * `magnifierCenter` is null while it is hidden.
+ */
 export function useMagnifierTransforms(store: EditorStore, photoRect: Rect, viewport: Size) {
   const frameTransform = useSharedValue(OFFSCREEN_TRANSFORM);
   const contentTransform = useSharedValue(createTranslation(0, 0));
+  const magnifierCenter = useSharedValue<Point | null>(null);
 
   useEffect(() => {
     let center: Point | null = null;
@@ -28,6 +32,7 @@ export function useMagnifierTransforms(store: EditorStore, photoRect: Rect, view
     function hideMagnifier() {
       clearTimeout(hideTimer);
       center = null;
+      magnifierCenter.set(null);
       frameTransform.set(OFFSCREEN_TRANSFORM);
     }
 
@@ -40,6 +45,7 @@ export function useMagnifierTransforms(store: EditorStore, photoRect: Rect, view
         hideTimer = setTimeout(hideMagnifier, HIDE_DELAY_MS);
       } else {
         center = placeMagnifier(convertToViewport(point, photoRect), viewport, center);
+        magnifierCenter.set(center);
         frameTransform.set(createTranslation(center.x, center.y));
         contentTransform.set(
           createTranslation(
@@ -53,7 +59,7 @@ export function useMagnifierTransforms(store: EditorStore, photoRect: Rect, view
       unsubscribe();
       hideMagnifier();
     };
-  }, [store, photoRect, viewport, frameTransform, contentTransform]);
+  }, [store, photoRect, viewport, frameTransform, contentTransform, magnifierCenter]);
 
-  return { frameTransform, contentTransform };
+  return { frameTransform, contentTransform, magnifierCenter };
 }

@@ -9,18 +9,31 @@ import {
 } from '@/domain/records/formatMeasurement';
 import { countCharacters, validateLength } from '@/domain/text/textLength';
 import type { Point } from '@/types/geometry';
-import type { Annotation } from '@/types/layer';
+import type { Layer } from '@/types/layer';
 import type { AngleResult, LevelResult, ReadingMethod } from '@/types/measurement';
 
 const PHOTO_CENTER = { x: 0.5, y: 0.5 };
 const LABEL_POSITIONS = [0.5, 0.68, 0.32, 0.86, 0.14].map(y => ({ x: PHOTO_CENTER.x, y }));
 const MIN_LABEL_DISTANCE = 0.1;
 
-/** The initial center of a new label: near the photo's center, and clear of others if possible. */
-export function selectLabelPosition(annotations: Annotation[]): Point {
-  const isVacant = (position: Point) =>
-    annotations.every(annotation => computeDistance(annotation, position) >= MIN_LABEL_DISTANCE);
-  return LABEL_POSITIONS.find(isVacant) ?? PHOTO_CENTER;
+/** A label can be as wide as the photo, so only its vertical distance counts. */
+function computeClearance(layer: Layer, position: Point): number {
+  switch (layer.type) {
+    case 'line':
+      return Infinity;
+    case 'arrow':
+    case 'circle':
+      return computeDistance(layer, position);
+    default:
+      return Math.abs(layer.y - position.y);
+  }
+}
+
+/** The initial center of a new label: near the photo's center, and clear of `layers` if possible. */
+export function selectLabelPosition(layers: Layer[]): Point {
+  const isAvailable = (position: Point) =>
+    layers.every(layer => computeClearance(layer, position) >= MIN_LABEL_DISTANCE);
+  return LABEL_POSITIONS.find(isAvailable) ?? PHOTO_CENTER;
 }
 
 /** Replaces control characters other than line feeds, which fonts would draw as boxes. */

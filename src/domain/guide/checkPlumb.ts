@@ -36,7 +36,7 @@ export type PlumbReading = {
   caveat: PlumbCaveat | null;
 };
 
-export type PlumbCheck =
+type PlumbCheck =
   | { status: PoseFault | 'unplaced' | 'degenerate'; reading: null }
   | { status: 'measured'; reading: PlumbReading };
 

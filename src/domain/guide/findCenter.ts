@@ -20,7 +20,7 @@ export type AxisOffset = { offsetMm: number; marginMm: number };
 export type MarkerReading = { pixel: Point; x: AxisOffset | null; y: AxisOffset | null };
 
 /** `corners` are in pixels. */
-export type FindCenterResult =
+type FindCenterResult =
   | { status: 'unplaced'; placedCount: number }
   | { status: CornerFault }
   | { status: 'centered' | 'markerOffPlane'; corners: Corners }

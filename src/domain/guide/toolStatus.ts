@@ -95,7 +95,7 @@ function describeCheckPlumb(guide: GuideState, photo: PhotoGeometry): ToolStatus
     case 'noPose':
     case 'steepPitch':
       return {
-        title: 'Plumb cannot be checked on this photo',
+        title: 'No plumb check on this photo',
         detail: `${POSE_FAULT_REASONS[status]} Retake it, or put the phone on the post.`,
         isWarning: true,
       };

@@ -3,7 +3,7 @@ import { expectText, fillField, selectOption, tapButton } from './phone';
 
 // Every point runs from 0 to 1 across the photo in the open editor.
 
-/** The position of a new label, as long as no other annotation is anchored near it. */
+/** The position of a new label, unless a shape is anchored near it or a label is at its height. */
 const NEW_LABEL_POINT = { x: 0.5, y: 0.5 };
 
 export async function tapPhoto(page, point) {
