@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { EditorState, EditorStore } from '@/stores/editorStore';
@@ -12,14 +12,19 @@ export function useSharedSelection<Value>(
   selectValue: (state: EditorState) => Value,
   shouldUpdate?: (state: EditorState, previousState: EditorState) => boolean,
 ): SharedValue<Value> {
-  const sharedValue = useSharedValue(() => selectValue(store.getState()));
+  const snapshot = useMemo(
+    () => ({ state: store.getState(), value: selectValue(store.getState()) }),
+    [store, selectValue],
+  );
+  const sharedValue = useSharedValue(snapshot.value);
   useLayoutEffect(() => {
-    sharedValue.set(selectValue(store.getState()));
+    const isSnapshotCurrent = snapshot.state === store.getState();
+    sharedValue.set(isSnapshotCurrent ? snapshot.value : selectValue(store.getState()));
     return store.subscribe((state, previousState) => {
       if (!shouldUpdate || shouldUpdate(state, previousState)) {
         sharedValue.set(selectValue(state));
       }
     });
-  }, [store, selectValue, shouldUpdate, sharedValue]);
+  }, [store, selectValue, shouldUpdate, sharedValue, snapshot]);
   return sharedValue;
 }
