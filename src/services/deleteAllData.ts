@@ -15,7 +15,7 @@ async function clearDirectory(fileStore: FileStore, directory: string): Promise<
 
 /**
  * Rejects only when nothing was deleted. `isComplete` is false when the rows are gone but a file or
- * deleted text remains; start-up does not remove those, so the call must be repeated.
+ * deleted text remains; start-up removes only photos and voice memos, so the call must be repeated.
  */
 export async function deleteAllData({
   recordStore,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { createMarkup } from '@/domain/photo/createMarkup';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSettings } from '@/hooks/useSettings';
 import type { LoadedPhoto } from '@/services/photo/loadPhotoImage';
 import { createEditorStore } from '@/stores/editorStore';
@@ -27,7 +27,7 @@ export function PhotoEditor({
   image,
   originalSize,
 }: LoadedPhoto & { source: EditedPhoto }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { showSheet } = useOverlayHost();
   const { guideColor, thresholdDeg } = useSettings();
   const [store] = useState(() => {
@@ -42,7 +42,7 @@ export function PhotoEditor({
 
   function handleSaved() {
     releaseGuard();
-    navigation.goBack();
+    goBack();
   }
 
   function handleSave() {

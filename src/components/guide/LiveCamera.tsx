@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useState } from 'react';
 import styled from 'styled-components/native';
@@ -12,6 +11,7 @@ import { getCameraCalibrationKey } from '@/domain/guide/cameraCalibration';
 import { clampZoom } from '@/domain/guide/cameraZoom';
 import { selectOffsetBasis } from '@/domain/measurement/offsets';
 import { useCalibrations } from '@/hooks/useCalibrations';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useServices } from '@/hooks/useServices';
 import { useStableCapture } from '@/hooks/useStableCapture';
@@ -39,7 +39,7 @@ type LiveCameraProps = {
 export function LiveCamera({ isActive, onCapture, onUnavailable }: LiveCameraProps) {
   const { camera } = useServices();
   const { showToast } = useOverlayHost();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const calibrations = useCalibrations();
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
   const [isReady, setIsReady] = useState(false);
@@ -113,7 +113,7 @@ export function LiveCamera({ isActive, onCapture, onUnavailable }: LiveCameraPro
             icon={ChevronLeft}
             color="onPrimary"
             background="primary"
-            onPress={() => navigation.goBack()}
+            onPress={goBack}
           />
           {capabilities?.hasTorch && <TorchSwitch isOn={isTorchOn} onChange={setIsTorchOn} />}
         </ControlRow>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect } from 'react';
 
@@ -9,6 +8,7 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { PhotoEditor } from '@/components/editor/PhotoEditor';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGoBack } from '@/hooks/useGoBack';
 import { usePhoto, usePhotoImage } from '@/hooks/usePhotos';
 import { useServices } from '@/hooks/useServices';
 import type { RouteProps } from '@/navigation/routes';
@@ -22,7 +22,7 @@ function DecodingState({ source }: { source: EditedPhoto }) {
 }
 
 function DecodingErrorState({ source }: { source: EditedPhoto }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <EmptyState
       icon={ImageOff}
@@ -33,7 +33,7 @@ function DecodingErrorState({ source }: { source: EditedPhoto }) {
           : 'Its original file is missing or damaged. The saved photo has not been changed.'
       }
     >
-      <Button label="Close" onPress={() => navigation.goBack()} />
+      <Button label="Close" onPress={goBack} />
     </EmptyState>
   );
 }

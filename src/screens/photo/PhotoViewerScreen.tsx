@@ -10,6 +10,7 @@ import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { RenderedPhoto } from '@/components/photo/RenderedPhoto';
 import { formatDateTime } from '@/domain/records/formatTime';
 import { PHASE_LABELS } from '@/domain/records/photoPhase';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useDeletePhoto, usePhoto } from '@/hooks/usePhotos';
 import type { RouteProps } from '@/navigation/routes';
 
@@ -24,12 +25,13 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'PhotoViewer
   const { photoId } = route.params;
   const query = usePhoto(photoId);
   const photo = query.data;
+  const goBack = useGoBack();
   const deletePhoto = useDeletePhoto();
   const { confirmAction, showError } = useOverlayHost();
 
   async function handleDelete() {
     if (photo && (await confirmAction(DELETE_DIALOG))) {
-      await deletePhoto(photo).then(navigation.goBack, showError);
+      await deletePhoto(photo).then(goBack, showError);
     }
   }
 
