@@ -20,6 +20,15 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
     });
   });
 
+  test('escapes the punctuation that hides the file type from Android', async () => {
+    const open = jest.fn(async () => ({ success: true }));
+
+    await loadShareSheet(open).sharePdf({ uri: "file:///cache/O'Brien!~.pdf" });
+
+    const [{ url, urls }] = open.mock.calls[0];
+    expect(url ?? urls[0]).toBe('file:///cache/O%27Brien%21%7e.pdf');
+  });
+
   test('resolves when the user cancels', async () => {
     const message = platform === 'ios' ? '' : 'CANCELED';
     const shareSheet = loadShareSheet(async () => ({ success: false, message }));
