@@ -1,7 +1,7 @@
 import { openApp } from '../support/openApp';
 import { callStore, expectText, listMeasurements } from '../support/phone';
 
-test('acceptance check 1: first save creates a site', async () => {
+test('acceptance check 1: First save creates a site', async () => {
   const page = await openApp();
 
   await expectText(page, 'No sites yet');

@@ -9,7 +9,7 @@ async function expectZeroedReading(page) {
   await expectReadout(page, 'reading-y', '0.0°');
 }
 
-test('acceptance check 2: zero calibration', async () => {
+test('acceptance check 2: Zero calibration', async () => {
   const page = await openApp();
   await openMeasure(page, createFlatPose(1.2, -0.7));
   await expectReadout(page, 'reading-x', '1.2°');

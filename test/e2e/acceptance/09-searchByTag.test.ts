@@ -3,7 +3,7 @@ import { openMeasure, saveToNewSite } from '../support/measure';
 import { openApp } from '../support/openApp';
 import { expectText, fillField, openTab, tapButton } from '../support/phone';
 
-test('acceptance check 9: search by tag', async () => {
+test('acceptance check 9: Search by tag', async () => {
   const page = await openApp();
   await openMeasure(page, createFlatPose(0.3));
   await saveToNewSite(page);
