@@ -56,6 +56,7 @@ const Track = styled.View`
 `;
 
 const Segment = styled(Touchable)`
+  min-width: 60px;
   flex-grow: 1;
   flex-shrink: 1;
   padding: ${spacing.xs}px;
