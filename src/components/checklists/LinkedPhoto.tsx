@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
 
 import { Chip } from '@/components/common/Chip';
 import { Fill, Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { PhotoImage } from '@/components/photo/PhotoImage';
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { formatDateTime } from '@/domain/records/formatTime';
 import { PHASE_LABELS } from '@/domain/records/photoPhase';
 import { usePhoto } from '@/hooks/usePhotos';
-import { colors, radii } from '@/theme';
 
 type LinkedPhotoProps = { photoId: string; itemNumber: number; onUnlink(): void };
 
@@ -25,9 +23,7 @@ export function LinkedPhoto({ photoId, itemNumber, onUnlink }: LinkedPhotoProps)
           onPress={() => navigation.navigate('PhotoViewer', { photoId })}
         >
           <Row>
-            <Thumbnail>
-              {photo && <PhotoImage path={photo.thumbnailPath} resizeMode="cover" />}
-            </Thumbnail>
+            <PhotoThumbnail photo={photo} size={56} />
             {photo && (
               <Fill>
                 <Text variant="label">{PHASE_LABELS[photo.phase]}</Text>
@@ -43,11 +39,3 @@ export function LinkedPhoto({ photoId, itemNumber, onUnlink }: LinkedPhotoProps)
     </Row>
   );
 }
-
-const Thumbnail = styled.View`
-  width: 56px;
-  height: 56px;
-  overflow: hidden;
-  border-radius: ${radii.input}px;
-  background-color: ${colors.border};
-`;

@@ -1,9 +1,6 @@
-import styled from 'styled-components/native';
-
 import { Row } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
-import { PhotoImage } from '@/components/photo/PhotoImage';
-import { colors, radii } from '@/theme';
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import type { Photo } from '@/types/photo';
 
 const MAX_THUMBNAIL_COUNT = 5;
@@ -15,9 +12,7 @@ export function ThumbnailStrip({ photos }: { photos: Photo[] }) {
   return (
     <Row aria-hidden>
       {photos.slice(0, MAX_THUMBNAIL_COUNT).map(photo => (
-        <Thumbnail key={photo.id}>
-          <PhotoImage path={photo.thumbnailPath} />
-        </Thumbnail>
+        <PhotoThumbnail key={photo.id} photo={photo} size={42} />
       ))}
       {photos.length > MAX_THUMBNAIL_COUNT && (
         <Text variant="label" color="textSecondary">
@@ -27,11 +22,3 @@ export function ThumbnailStrip({ photos }: { photos: Photo[] }) {
     </Row>
   );
 }
-
-const Thumbnail = styled.View`
-  width: 42px;
-  height: 42px;
-  overflow: hidden;
-  border-radius: ${radii.input}px;
-  background-color: ${colors.surfaceMuted};
-`;
