@@ -4,13 +4,12 @@ import styled from 'styled-components/native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Fill, Row } from '@/components/common/layout';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
+import { ModeControl } from '@/components/measure/ModeControl';
 import { ReadingChips } from '@/components/measure/ReadingChips';
 import { ReadoutPanel } from '@/components/measure/ReadoutPanel';
 import { Sheet } from '@/components/overlay/Sheet';
 import type { ContactResult } from '@/domain/measurement/readout';
-import { KIND_LABELS } from '@/domain/records/formatMeasurement';
 import { useIsAppInForeground } from '@/hooks/useIsScreenActive';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLiveReading } from '@/hooks/useLiveReading';
@@ -19,11 +18,6 @@ import { spacing } from '@/theme';
 import type { UprightFace } from '@/types/reading';
 
 import { LiveReadingActions } from './LiveReadingActions';
-
-const MODE_OPTIONS = (['angle', 'level'] as const).map(value => ({
-  value,
-  label: KIND_LABELS[value],
-}));
 
 type LiveReadingSheetProps = {
   onSelect(result: ContactResult): void;
@@ -57,7 +51,7 @@ export function LiveReadingSheet({ onSelect, onCalibrate, onClose }: LiveReading
       {isSensorAvailable ? (
         <FullWidthContent>
           <ModeRow $gap="md">
-            <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+            <ModeControl value={mode} onChange={setMode} />
             <Fill>
               <Text variant="label" color="textSecondary" numberOfLines={2} adjustsFontSizeToFit>
                 {isHeld

@@ -7,8 +7,8 @@ import styled from 'styled-components/native';
 import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { MeasureActions } from '@/components/measure/MeasureActions';
+import { ModeControl } from '@/components/measure/ModeControl';
 import { ReadingChips } from '@/components/measure/ReadingChips';
 import { ReadoutPanel } from '@/components/measure/ReadoutPanel';
 import { useCalibrations } from '@/hooks/useCalibrations';
@@ -18,11 +18,6 @@ import { useLiveReading } from '@/hooks/useLiveReading';
 import { useOkVibration } from '@/hooks/useOkVibration';
 import { useRememberChoice, useSettings } from '@/hooks/useSettings';
 import type { MeasureMode } from '@/types/reading';
-
-const MODE_OPTIONS = [
-  { value: 'angle', label: 'Angle' },
-  { value: 'level', label: 'Level' },
-] as const;
 
 export function MeasureScreen() {
   const navigation = useNavigation();
@@ -50,12 +45,7 @@ export function MeasureScreen() {
     <Screen
       title={
         <ModeSlot>
-          <SegmentedControl
-            label="Mode"
-            options={MODE_OPTIONS}
-            value={measureMode}
-            onChange={handleModeChange}
-          />
+          <ModeControl value={measureMode} onChange={handleModeChange} />
         </ModeSlot>
       }
       actions={
