@@ -1,10 +1,7 @@
 import { useOverlayHost } from '@/components/overlay/overlayContext';
 import { formatResultValue, JUDGMENT_LABELS } from '@/domain/records/formatMeasurement';
-import {
-  saveMeasurement,
-  undoMeasurement,
-  type SaveMeasurementRequest,
-} from '@/services/saveMeasurement';
+import { undoMeasurement } from '@/services/deleteMeasurement';
+import { saveMeasurement, type SaveMeasurementRequest } from '@/services/saveMeasurement';
 import type { Measurement } from '@/types/measurement';
 
 import { useRecordMutation } from './useRecordMutation';

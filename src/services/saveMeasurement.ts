@@ -2,7 +2,7 @@ import { AUDIO_DIRECTORY } from '@/constants/directories';
 import { createId } from '@/domain/records/identity';
 import type { Measurement, NewMeasurement } from '@/types/measurement';
 
-import { deleteFiles, deleteUncommittedFiles } from './deleteFiles';
+import { deleteUncommittedFiles } from './deleteFiles';
 import type { Storage } from './prepareStorage';
 
 export type SaveMeasurementRequest = Omit<NewMeasurement, 'audioPath'> & {
@@ -28,13 +28,4 @@ export async function saveMeasurement(
     await deleteUncommittedFiles({ recordStore, fileStore }, [audioPath]);
     throw error;
   }
-}
-
-/** Deletes the row, then its voice memo. */
-export async function undoMeasurement(
-  { recordStore, fileStore }: Storage,
-  { id, audioPath }: Measurement,
-): Promise<void> {
-  await recordStore.undoMeasurement(id);
-  await deleteFiles(fileStore, audioPath === null ? [] : [audioPath]);
 }

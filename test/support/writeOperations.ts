@@ -1,10 +1,10 @@
 import { decodeQrPayload } from '@/domain/report/qr/decodeQrPayload';
 import { deleteAllData } from '@/services/deleteAllData';
-import { deleteMeasurement } from '@/services/deleteMeasurement';
+import { deleteMeasurement, undoMeasurement } from '@/services/deleteMeasurement';
 import { deletePhoto } from '@/services/deletePhoto';
 import { deleteSite } from '@/services/deleteSite';
 import { savePhoto } from '@/services/photo/savePhoto';
-import { saveMeasurement, undoMeasurement } from '@/services/saveMeasurement';
+import { saveMeasurement } from '@/services/saveMeasurement';
 
 import { buildCheckPlumb, buildMarkup } from './guides';
 import { createSolidImage } from './images';
